@@ -1,0 +1,5 @@
+import type { Skia } from '@shopify/react-native-skia';
+
+export interface Graphics {
+  skia: typeof Skia;
+}
