@@ -1,0 +1,39 @@
+import { uniteRects, type PixelRect } from '@/tiling/rect';
+
+export const longSide = (rect: PixelRect) => Math.max(rect.w, rect.h);
+
+export const uniteAll = (items: { rect: PixelRect }[]): PixelRect | null =>
+  items.length ? items.map(item => item.rect).reduce(uniteRects) : null;
+
+export const largestFirst = <T extends { rect: PixelRect }>(items: T[]) =>
+  [...items].sort((a, b) => b.rect.w + b.rect.h - a.rect.w - a.rect.h);
+
+export function intersectRects(a: PixelRect, b: PixelRect): PixelRect | null {
+  const x = Math.max(a.x, b.x);
+  const y = Math.max(a.y, b.y);
+  const w = Math.min(a.x + a.w, b.x + b.w) - x;
+  const h = Math.min(a.y + a.h, b.y + b.h) - y;
+  return w > 0 && h > 0 ? { x, y, w, h } : null;
+}
+
+export const growRect = (rect: PixelRect, by: number): PixelRect => ({
+  x: rect.x - by,
+  y: rect.y - by,
+  w: rect.w + 2 * by,
+  h: rect.h + 2 * by,
+});
+
+export const scaleRect = (rect: PixelRect, by: number): PixelRect => ({
+  x: rect.x * by,
+  y: rect.y * by,
+  w: rect.w * by,
+  h: rect.h * by,
+});
+
+/** The clear distance between two rectangles: 0 when they touch. */
+export function gapBetween(a: PixelRect, b: PixelRect) {
+  return Math.hypot(
+    Math.max(0, a.x - b.x - b.w, b.x - a.x - a.w),
+    Math.max(0, a.y - b.y - b.h, b.y - a.y - a.h),
+  );
+}

@@ -1,0 +1,27 @@
+import type { Pace } from '@/tasks/pace';
+
+/** This many rows of cells take a few milliseconds without a JIT. */
+const STEP = 24;
+
+/** Visits 0 to `count - 1`, pausing between every few. */
+export async function inSteps(
+  count: number,
+  pace: Pace,
+  visit: (index: number) => void,
+) {
+  for (let index = 0; index < count; index++) {
+    visit(index);
+    if (index % STEP === STEP - 1) {
+      await pace();
+    }
+  }
+}
+
+/** The pace of a stage that fills `from` to `to` of the progress bar. */
+export function stageOf(pace: Pace, from: number, to: number): Pace {
+  let reached = 0;
+  return (fraction = reached) => {
+    reached = fraction;
+    return pace(from + (to - from) * fraction);
+  };
+}
