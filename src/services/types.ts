@@ -83,6 +83,8 @@ export interface Services {
   clearTemporaryCopies(): Promise<void>;
   openSystemSettings(): Promise<void>;
   hapticTap(): void;
+  /** Takes over the system's Back action until the returned function is called. */
+  interceptBack(onBack: () => void): () => void;
   /** An ISO 3166 country code, such as `US`. */
   region: string;
   appVersion: string;

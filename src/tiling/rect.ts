@@ -1,3 +1,8 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
 /** Whole pixels of the upright, unmirrored image. */
 export interface PixelRect {
   x: number;
@@ -35,3 +40,23 @@ export function clamp(value: number, low: number, high: number) {
   'worklet';
   return Math.min(Math.max(value, low), high);
 }
+
+export function intersectRects(a: PixelRect, b: PixelRect): PixelRect | null {
+  const x = Math.max(a.x, b.x);
+  const y = Math.max(a.y, b.y);
+  const w = Math.min(a.x + a.w, b.x + b.w) - x;
+  const h = Math.min(a.y + a.h, b.y + b.h) - y;
+  return w > 0 && h > 0 ? { x, y, w, h } : null;
+}
+
+/** Where `rect` lands when its image is drawn at `scale` from `origin`. */
+export const placeRect = (
+  rect: PixelRect,
+  scale: number,
+  origin: Point,
+): PixelRect => ({
+  x: origin.x + rect.x * scale,
+  y: origin.y + rect.y * scale,
+  w: rect.w * scale,
+  h: rect.h * scale,
+});
