@@ -1,0 +1,32 @@
+import type { Encoder, Graphics, SkiaApi } from '@/services/graphics';
+
+/** Past this, the one thread that reads pixels cannot keep the lanes fed. */
+const MAX_LANES = 4;
+
+export const lanesFor = (cores: number) => Math.min(cores, MAX_LANES);
+
+export const fetchBytes = async (uri: string) =>
+  new Uint8Array(await (await fetch(uri)).arrayBuffer());
+
+interface Host
+  extends Pick<Encoder, 'lanes' | 'encode'>, Pick<Graphics, 'readFont'> {
+  readUri(uri: string): Promise<Uint8Array>;
+}
+
+/**
+ * Graphics on Skia's WebAssembly build. It has no SIMD, so stretching and
+ * compressing, which are native code on a device, go to the host's.
+ */
+export function canvasKitGraphics(
+  skia: SkiaApi,
+  { readUri, readFont, lanes, encode }: Host,
+): Graphics {
+  return {
+    skia,
+    readFont,
+    // Unlike a device's Skia, CanvasKit decodes at once.
+    decode: async uri =>
+      skia.Image.MakeImageFromEncoded(skia.Data.fromBytes(await readUri(uri))),
+    openEncoder: () => ({ lanes, encode, dispose() {} }),
+  };
+}

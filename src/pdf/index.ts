@@ -1,0 +1,2 @@
+export { writePdf, type PdfJob } from './document';
+export { footerFitsMargin } from './footer';

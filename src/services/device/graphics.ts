@@ -1,0 +1,20 @@
+import { Skia } from '@shopify/react-native-skia';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import { nativeGraphics } from '@/imaging/native';
+import type { Graphics } from '../graphics';
+
+const FONT = 'Inter-Regular.ttf';
+
+/** The same copy that the native projects bundle for the screens. */
+async function readFont() {
+  const { fs } = BlobUtil;
+  const path =
+    Platform.OS === 'ios'
+      ? `${fs.dirs.MainBundleDir}/${FONT}`
+      : fs.asset(`fonts/${FONT}`);
+  const base64: string = await fs.readFile(path, 'base64');
+  return { base64 };
+}
+
+export const deviceGraphics: Graphics = nativeGraphics(Skia, readFont);
