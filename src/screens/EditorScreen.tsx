@@ -1,0 +1,43 @@
+import { useMemo, useRef } from 'react';
+import { View } from 'react-native';
+import { Workspace } from '@/components/common/Workspace';
+import type { CanvasControls } from '@/components/editor/canvas/PosterCanvas';
+import { EditorHeader } from '@/components/editor/EditorHeader';
+import { EditorStage } from '@/components/editor/EditorStage';
+import { OptionToggle } from '@/components/editor/OptionToggle';
+import { OutputButtons, Readout } from '@/components/editor/Output';
+import { SheetControls } from '@/components/editor/SheetControls';
+import { SizeControls } from '@/components/editor/SizeControls';
+import { TrimControls } from '@/components/editor/TrimControls';
+import { useEditor, useProject } from '@/contexts/AppContext';
+import { layoutOf } from '@/store/revise';
+
+export function EditorScreen() {
+  const { analysis } = useEditor();
+  const project = useProject();
+  const layout = useMemo(
+    () => layoutOf(project, analysis),
+    [project, analysis],
+  );
+  const canvas = useRef<CanvasControls>(null);
+
+  return (
+    <Workspace
+      header={<EditorHeader onFitView={() => canvas.current?.fitView()} />}
+      stage={<EditorStage layout={layout} canvas={canvas} />}
+      columns={[
+        <>
+          <SizeControls />
+          <View>
+            <TrimControls />
+            <OptionToggle label="Mirror" option="mirrored" />
+            <OptionToggle label="Show grid" option="showGrid" />
+          </View>
+        </>,
+        <SheetControls />,
+      ]}
+      summary={<Readout layout={layout} />}
+      actions={<OutputButtons disabled={!layout.pages.length} />}
+    />
+  );
+}

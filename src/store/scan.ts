@@ -1,0 +1,58 @@
+import { makePreviews, openArtwork, readRows } from '@/imaging';
+import type { FileData, Services } from '@/services/types';
+import type { Pace } from '@/tasks/pace';
+import { analyseImage, encodeAnalysis } from '@/trim';
+import { analysisFile, projectFile, workFile } from './folders';
+import { writing } from './notices';
+import type { Project } from './project';
+
+/** The share of a scan's progress that the analysis takes; previews take the rest. */
+const ANALYSIS_SHARE = 0.7;
+
+const part =
+  (pace: Pace, from: number, to: number): Pace =>
+  fraction =>
+    pace(fraction === undefined ? undefined : from + fraction * (to - from));
+
+/** Decodes a project's image once, and stores all that is derived from its pixels. */
+export async function scanImage(
+  { graphics, files }: Services,
+  { id, imageUri, imageMime }: Pick<Project, 'id' | 'imageUri' | 'imageMime'>,
+  pace: Pace,
+) {
+  async function store(path: string, data: FileData) {
+    const partial = workFile(id, 'scan');
+    await writing(files.write(partial, data));
+    await writing(files.move(partial, path));
+    return path;
+  }
+
+  const artwork = await openArtwork(graphics, files, imageUri);
+  try {
+    const { width, height } = artwork;
+    const analysis = await analyseImage(
+      {
+        width,
+        height,
+        lossy: imageMime === 'image/jpeg',
+        readRows: (top, count) => readRows(artwork, top, count),
+      },
+      part(pace, 0, ANALYSIS_SHARE),
+    );
+    const { extension, preview, thumbnail } = await makePreviews(
+      graphics,
+      artwork,
+      part(pace, ANALYSIS_SHARE, 1),
+    );
+    await store(analysisFile(id), encodeAnalysis(analysis));
+    const image = {
+      pixelW: width,
+      pixelH: height,
+      previewUri: await store(projectFile(id, `preview.${extension}`), preview),
+      thumbUri: await store(projectFile(id, `thumb.${extension}`), thumbnail),
+    };
+    return { analysis, image };
+  } finally {
+    artwork.dispose();
+  }
+}
