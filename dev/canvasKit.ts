@@ -28,5 +28,7 @@ export function canvasKitGraphics(
     decode: async uri =>
       skia.Image.MakeImageFromEncoded(skia.Data.fromBytes(await readUri(uri))),
     openEncoder: () => ({ lanes, encode, dispose() {} }),
+    // CanvasKit has no system fonts.
+    drawSystemText: () => null,
   };
 }

@@ -4,7 +4,7 @@ import type {
   SkImage,
   SkSurface,
 } from '@shopify/react-native-skia';
-import type { Pixels, SkiaApi } from '@/services/graphics';
+import type { EncodeJob, Pixels, SkiaApi } from '@/services/graphics';
 import type { PixelRect } from '@/tiling/rect';
 import { PREMULTIPLIED, RGBA } from './skiaEnums';
 
@@ -52,3 +52,16 @@ export const makeSurface = (
   width: number,
   height: number,
 ): SkSurface => required(skia.Surface.Make(width, height), 'make a surface');
+
+/** The job of encoding all of `source`, no longer on a side than `maxSide`. */
+export function jobFor(
+  source: Pixels,
+  format: EncodeJob['format'],
+  maxSide = Infinity,
+): EncodeJob {
+  const scale = Math.min(1, maxSide / Math.max(source.width, source.height));
+  const width = Math.round(source.width * scale);
+  const height = Math.round(source.height * scale);
+  const placed = { x: 0, y: 0, w: width, h: height };
+  return { source, width, height, placed, filter: 'linear', format };
+}

@@ -1,9 +1,9 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import type { EncodeJob, Graphics, Pixels, SkiaApi } from '@/services/graphics';
+import type { EncodeJob, Graphics, SkiaApi } from '@/services/graphics';
 import type { FileData } from '@/services/types';
 import type { Pace } from '@/tasks/pace';
 import type { Artwork } from './artwork';
-import { makeImage, required } from './pixels';
+import { jobFor, makeImage, required } from './pixels';
 import { LINEAR_SCALE_LIMIT, readReduced } from './reduce';
 
 const PREVIEW_SIDE = 2048;
@@ -24,18 +24,6 @@ function readNear(skia: SkiaApi, image: SkImage, side: number, pace: Pace) {
   return readReduced(skia, image, whole, step, pace);
 }
 
-function fitted(
-  source: Pixels,
-  side: number,
-  format: EncodeJob['format'],
-): EncodeJob {
-  const scale = Math.min(1, side / Math.max(source.width, source.height));
-  const width = Math.round(source.width * scale);
-  const height = Math.round(source.height * scale);
-  const placed = { x: 0, y: 0, w: width, h: height };
-  return { source, width, height, placed, filter: 'linear', format };
-}
-
 /** Small sRGB copies of the whole image, for the canvas and for its card. */
 export async function makePreviews(
   graphics: Graphics,
@@ -53,10 +41,10 @@ export async function makePreviews(
     const small = await readNear(skia, largeImage, THUMBNAIL_SIDE, () =>
       pace(),
     );
-    const preview = await encoder.encode(fitted(large, PREVIEW_SIDE, format));
+    const preview = await encoder.encode(jobFor(large, format, PREVIEW_SIDE));
     await pace();
     const thumbnail = await encoder.encode(
-      fitted(small, THUMBNAIL_SIDE, format),
+      jobFor(small, format, THUMBNAIL_SIDE),
     );
     return { extension: format.type, preview, thumbnail };
   } finally {

@@ -8,7 +8,8 @@ import { filterFor, readReduced } from './reduce';
 
 const DPI = 300;
 const MAX_SIDE_PX = 3600;
-const JPEG_QUALITY = 92;
+
+export const PRINT_FORMAT = { type: 'jpg', quality: 92 } as const;
 
 /** How far a filter reaches. Reading this much more makes the seams match. */
 const APRON_CELLS = 2;
@@ -109,7 +110,7 @@ export async function readSheet(
         h: y.placedLength,
       },
       filter: filterFor(step / excess),
-      format: { type: 'jpg', quality: JPEG_QUALITY },
+      format: PRINT_FORMAT,
     },
   };
 }

@@ -7,7 +7,7 @@ export type Ref = `${number} 0 R`;
 /** The second line's high bytes tell other programs that the file is binary. */
 const HEADER = '%PDF-1.7\n%\xe2\xe3\xcf\xd3\n';
 
-export const sizeOf = (data: FileData) =>
+const sizeOf = (data: FileData) =>
   'base64' in data ? byteLength(data.base64) : data.length;
 
 /**

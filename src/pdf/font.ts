@@ -1,20 +1,26 @@
 import { required, using } from '@/imaging/pixels';
 import type { Graphics } from '@/services/graphics';
-import type { FileData } from '@/services/types';
-import { sizeOf, type PdfFile } from './file';
+import type { PdfFile } from './file';
+import { subsetFont } from './subset';
 import { hex16, pdf, utf16Hex } from './syntax';
+
+/** The one size of type, its line's height, and the part below the baseline. */
+export const TEXT_PT = 6.5;
+export const LINE_PT = 9.5;
+export const DESCENT_PT = 2;
 
 /** PDF measures glyphs in thousandths of the type size. */
 const EM = 1000;
 
-const FACE = '/Inter-Regular';
+/** Six capitals and a plus sign mark a subset. */
+const FACE = '/FOOTER+Inter-Regular';
 const METRICS =
-  '/Flags 32 /FontBBox [-740 -320 2590 1110] /ItalicAngle 0 ' +
+  '/Flags 32 /FontBBox [-739 -323 2584 1108] /ItalicAngle 0 ' +
   '/Ascent 969 /Descent -241 /CapHeight 728 /StemV 88';
 
 /** The app's face, and the glyphs that it has for a document's characters. */
 export interface Font {
-  file: FileData;
+  file: Uint8Array;
   glyphs: Map<string, { id: number; width: number }>;
 }
 
@@ -24,11 +30,7 @@ export async function loadFont(
 ): Promise<Font> {
   const { skia } = graphics;
   const file = await graphics.readFont();
-  const data =
-    'base64' in file
-      ? skia.Data.fromBase64(file.base64)
-      : skia.Data.fromBytes(file);
-  const typeface = using(data, () =>
+  const typeface = using(skia.Data.fromBytes(file), data =>
     required(skia.Typeface.MakeFreeTypeFaceFromData(data), 'read the font'),
   );
   const glyphs: Font['glyphs'] = new Map();
@@ -49,15 +51,19 @@ export async function loadFont(
 const glyphsOf = ({ glyphs }: Font, text: string) =>
   Array.from(text).flatMap(character => glyphs.get(character) ?? []);
 
-export const textWidth = (font: Font, text: string, sizePt: number) =>
+export const textWidth = (font: Font, text: string) =>
   glyphsOf(font, text).reduce((sum, { width }) => sum + width, 0) *
-  (sizePt / EM);
+  (TEXT_PT / EM);
 
-/** `text` as the operand of `Tj`. */
-export const encodeText = (font: Font, text: string) =>
-  `<${glyphsOf(font, text)
-    .map(({ id }) => hex16(id))
-    .join('')}>`;
+export function showText(
+  font: Font,
+  text: string,
+  x: number,
+  baseline: number,
+) {
+  const ids = glyphsOf(font, text).map(({ id }) => hex16(id));
+  return pdf`BT /Footer ${TEXT_PT} Tf ${x} ${baseline} Td <${ids.join('')}> Tj ET`;
+}
 
 /** Maps glyphs back to characters, so that the text can be found and copied. */
 const unicodeMap = ({ glyphs }: Font) =>
@@ -74,26 +80,27 @@ const unicodeMap = ({ glyphs }: Font) =>
     'endcmap CMapName currentdict /CMap defineresource pop end end',
   ].join('\n');
 
+/** Writes the font, and returns its entry for a page's resources. */
 export async function embedFont(file: PdfFile, font: Font) {
-  const program = await file.addBinary(
-    `/Length1 ${sizeOf(font.file)}`,
+  const glyphs = Array.from(font.glyphs.values());
+  const subset = subsetFont(
     font.file,
+    glyphs.map(({ id }) => id),
   );
+  const program = await file.addBinary(`/Length1 ${subset.length}`, subset);
   const descriptor = file.add(
     `<< /Type /FontDescriptor /FontName ${FACE} ${METRICS} /FontFile2 ${program} >>`,
   );
-  const widths = Array.from(
-    font.glyphs.values(),
-    ({ id, width }) => pdf`${id} [${width}]`,
-  );
+  const widths = glyphs.map(({ id, width }) => pdf`${id} [${width}]`);
   const glyphSet = file.add(
     `<< /Type /Font /Subtype /CIDFontType2 /BaseFont ${FACE} ` +
       '/CIDSystemInfo << /Registry (Adobe) /Ordering (Identity) /Supplement 0 >> ' +
       `/FontDescriptor ${descriptor} /CIDToGIDMap /Identity /W [${widths.join(' ')}] >>`,
   );
   const toUnicode = file.addText(unicodeMap(font));
-  return file.add(
+  const composite = file.add(
     `<< /Type /Font /Subtype /Type0 /BaseFont ${FACE} /Encoding /Identity-H ` +
       `/DescendantFonts [${glyphSet}] /ToUnicode ${toUnicode} >>`,
   );
+  return `/Footer ${composite}`;
 }

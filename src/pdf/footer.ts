@@ -1,13 +1,18 @@
 import type { Graphics } from '@/services/graphics';
 import { tileLabel, type Layout, type Tile } from '@/tiling/layout';
 import type { PdfFile } from './file';
-import { embedFont, encodeText, loadFont, textWidth, type Font } from './font';
+import {
+  DESCENT_PT,
+  embedFont,
+  LINE_PT,
+  loadFont,
+  showText,
+  textWidth,
+} from './font';
 import { points, printableFrame } from './frame';
+import { ELLIPSIS, setName } from './name';
 import { pdf } from './syntax';
 
-const TEXT_PT = 6.5;
-const LINE_PT = 9.5;
-const DESCENT_PT = 2;
 const SPACING_PT = 10;
 const PADDING_PT = 3;
 
@@ -16,30 +21,19 @@ const BAR_WEIGHT_PT = 0.75;
 const BAR_END_PT = 4.75;
 const BAR_CAPTION = '1 in';
 
-const ELLIPSIS = '…';
 const OWN_CHARACTERS = `RC0123456789${BAR_CAPTION}${ELLIPSIS}`;
 
-/** The line's height, and a little for A4's rounded inches. */
+/** The line's height, with a little to spare. */
 const MIN_MARGIN_IN = 0.15;
 
 /** False when the footer has to sit on the artwork, on a white plate. */
 export const footerFitsMargin = (marginIn: number) => marginIn >= MIN_MARGIN_IN;
 
 export interface Footer {
-  /** What a page that draws it lists among its resources. */
-  resources: string;
+  /** The fonts and images that `draw` uses, as a page's resources list them. */
+  fonts: string;
+  images: string;
   draw(tile: Tile): string;
-}
-
-/** What the font can set of `name`, shortened to fit `roomPt`. */
-function settable(font: Font, name: string, roomPt: number) {
-  const known = Array.from(name, char => (font.glyphs.has(char) ? char : ' '));
-  const kept = Array.from(known.join('').replace(/\s+/g, ' ').trim());
-  let text = kept.join('');
-  while (textWidth(font, text, TEXT_PT) > roomPt && kept.pop()) {
-    text = kept.join('').trimEnd() + ELLIPSIS;
-  }
-  return text;
 }
 
 /** Filled shapes, so that the ink itself is an inch from end to end. */
@@ -54,47 +48,51 @@ function drawBar(x: number, y: number) {
   ].join('\n');
 }
 
-/** Writes what all the footers share: label, bar, caption and name. */
+/** Half inches fall between a printer's dots, so the bar gains no dot. */
+const nextHalfInch = (x: number) => Math.ceil(x / points(0.5)) * points(0.5);
+
+/** Lays out the line of label, bar, caption and name, and writes its font. */
 export async function embedFooter(
   graphics: Graphics,
   file: PdfFile,
   layout: Layout,
   projectName: string,
 ): Promise<Footer> {
-  const composedName = projectName.normalize('NFC');
-  const font = await loadFont(graphics, OWN_CHARACTERS + composedName);
-  const width = (text: string) => textWidth(font, text, TEXT_PT);
+  const composed = projectName.normalize('NFC');
+  const font = await loadFont(graphics, OWN_CHARACTERS + composed);
 
   const frame = printableFrame(layout);
   const inMargin = footerFitsMargin(layout.marginIn);
   const foot = inMargin ? frame.bottom - LINE_PT : frame.bottom;
   const baseline = foot + DESCENT_PT;
+
   // The line runs between the cut marks.
-  const inset = points(layout.across.overlapIn) + SPACING_PT;
-  const labelX = frame.left + inset;
-  const labelWidth = Math.max(...layout.tiles.map(tileLabel).map(width));
-  const barX = Math.round(labelX + labelWidth + SPACING_PT);
+  const inset = points(layout.across.overlapIn) + PADDING_PT * 2;
+  const labelRoom = (tile: Tile) =>
+    textWidth(font, tileLabel(tile)) + SPACING_PT;
+  const widestLabel = Math.max(...layout.tiles.map(labelRoom));
+  const barX = nextHalfInch(frame.left + inset + widestLabel);
+  const labelX = barX - widestLabel;
   const captionX = barX + BAR_PT + PADDING_PT;
-  const captionEnd = captionX + width(BAR_CAPTION);
-  const nameX = captionEnd + SPACING_PT;
-  const name = settable(font, composedName, frame.right - inset - nameX);
+  const nameX = captionX + textWidth(font, BAR_CAPTION) + SPACING_PT;
+  const nameRoom = frame.right - inset - nameX;
+  const name = await setName(graphics, file, font, composed, nameRoom);
 
   const plateX = labelX - PADDING_PT;
-  const plateEnd = (name ? nameX + width(name) : captionEnd) + PADDING_PT;
-  const plate = pdf`1 g ${plateX} ${foot} ${plateEnd - plateX} ${LINE_PT} re f`;
-  const write = (text: string, x: number) =>
-    pdf`BT /Footer ${TEXT_PT} Tf ${x} ${baseline} Td ${encodeText(font, text)} Tj ET`;
+  const plateWidth = nameX + name.widthPt + PADDING_PT - plateX;
+  const plate = pdf`1 g ${plateX} ${foot} ${plateWidth} ${LINE_PT} re f`;
 
   return {
-    resources: `/Font << /Footer ${await embedFont(file, font)} >>`,
+    fonts: await embedFont(file, font),
+    images: name.images,
     draw: tile =>
       [
         inMargin ? '' : plate,
         '0 g',
-        write(tileLabel(tile), labelX),
+        showText(font, tileLabel(tile), labelX, baseline),
         drawBar(barX, baseline),
-        write(BAR_CAPTION, captionX),
-        write(name, nameX),
+        showText(font, BAR_CAPTION, captionX, baseline),
+        name.draw(nameX, baseline),
       ].join('\n'),
   };
 }

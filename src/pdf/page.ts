@@ -43,10 +43,10 @@ export async function addPage(
     ].join('\n'),
   );
   const { widthPt, heightPt } = layout.paper;
-  const images = image ? `/Artwork ${image}` : '';
+  const images = footer.images + (image ? ` /Artwork ${image}` : '');
   return file.add(
     pdf`<< /Type /Page /Parent ${parent} /MediaBox [0 0 ${widthPt} ${heightPt}] ` +
-      `/Resources << ${footer.resources} /XObject << ${images} >> >> ` +
+      `/Resources << /Font << ${footer.fonts} >> /XObject << ${images} >> >> ` +
       `/Contents ${contents} >>`,
   );
 }

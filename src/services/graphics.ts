@@ -32,11 +32,24 @@ export interface Encoder {
   dispose(): void;
 }
 
+/** One line of text and its box, in pixels. */
+export interface TextLine {
+  text: string;
+  size: number;
+  height: number;
+  /** From the top. */
+  baseline: number;
+  /** Longer text ends in an ellipsis. */
+  maxWidth: number;
+}
+
 export interface Graphics {
   skia: SkiaApi;
   /** The whole image in memory, upright. Null when it cannot be decoded. */
   decode(uri: string): Promise<SkImage | null>;
   openEncoder(): Encoder;
   /** The TrueType file of the app's regular face. */
-  readFont(): Promise<FileData>;
+  readFont(): Promise<Uint8Array>;
+  /** Draws in the system's fonts. Null when they lack a character. */
+  drawSystemText(line: TextLine): Pixels | null;
 }

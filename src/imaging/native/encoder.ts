@@ -1,6 +1,7 @@
 import type { SkCanvas, SkSurface } from '@shopify/react-native-skia';
 import type { EncodeJob, Encoder, SkiaApi } from '@/services/graphics';
 import { nextTurn } from '@/tasks/pace';
+import { createQueue } from '@/tasks/queue';
 import { makeImage, makeSurface, required, using } from '../pixels';
 import { JPEG, LINEAR, NO_MIPMAP, PNG } from '../skiaEnums';
 
@@ -8,7 +9,7 @@ import { JPEG, LINEAR, NO_MIPMAP, PNG } from '../skiaEnums';
 const CUBIC = [1, 0] as const;
 
 function draw(skia: SkiaApi, canvas: SkCanvas, job: EncodeJob) {
-  const { source, width, height, placed, filter, format } = job;
+  const { source, placed, filter, format } = job;
   const from = skia.XYWHRect(0, 0, source.width, source.height);
   const to = skia.XYWHRect(placed.x, placed.y, placed.w, placed.h);
   canvas.clear(skia.Color(format.type === 'jpg' ? 'white' : 'transparent'));
@@ -17,7 +18,6 @@ function draw(skia: SkiaApi, canvas: SkCanvas, job: EncodeJob) {
       ? canvas.drawImageRectCubic(image, from, to, ...CUBIC)
       : canvas.drawImageRectOptions(image, from, to, LINEAR, NO_MIPMAP),
   );
-  return skia.XYWHRect(0, 0, width, height);
 }
 
 /**
@@ -42,19 +42,24 @@ export function openEncoder(skia: SkiaApi): Encoder {
     return kept;
   }
 
+  async function encode(job: EncodeJob) {
+    await nextTurn();
+    const { surface, canvas } = surfaceFor(job);
+    draw(skia, canvas, job);
+    await nextTurn();
+    const bounds = skia.XYWHRect(0, 0, job.width, job.height);
+    const base64 = using(surface.makeImageSnapshot(bounds), picture =>
+      job.format.type === 'jpg'
+        ? picture.encodeToBase64(JPEG, job.format.quality)
+        : picture.encodeToBase64(PNG),
+    );
+    return { base64: required(base64, 'encode a picture') };
+  }
+
+  const inTurn = createQueue();
   return {
     lanes: 1,
-    async encode(job) {
-      await nextTurn();
-      const { surface, canvas } = surfaceFor(job);
-      const bounds = draw(skia, canvas, job);
-      const base64 = using(surface.makeImageSnapshot(bounds), picture =>
-        job.format.type === 'jpg'
-          ? picture.encodeToBase64(JPEG, job.format.quality)
-          : picture.encodeToBase64(PNG),
-      );
-      return { base64: required(base64, 'encode a picture') };
-    },
+    encode: job => inTurn(() => encode(job)),
     dispose: () => kept?.surface.dispose(),
   };
 }

@@ -1,6 +1,7 @@
 import type { Graphics, SkiaApi } from '@/services/graphics';
 import { using } from '../pixels';
 import { openEncoder } from './encoder';
+import { drawSystemText } from './lettering';
 
 async function decode(skia: SkiaApi, uri: string) {
   const data = await skia.Data.fromURI(uri);
@@ -18,4 +19,5 @@ export const nativeGraphics = (
   readFont,
   decode: uri => decode(skia, uri),
   openEncoder: () => openEncoder(skia),
+  drawSystemText: line => drawSystemText(skia, line),
 });

@@ -3,18 +3,18 @@ import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { nativeGraphics } from '@/imaging/native';
 import type { Graphics } from '../graphics';
+import { read } from './disk';
 
 const FONT = 'Inter-Regular.ttf';
 
 /** The same copy that the native projects bundle for the screens. */
-async function readFont() {
+function readFont() {
   const { fs } = BlobUtil;
   const path =
     Platform.OS === 'ios'
       ? `${fs.dirs.MainBundleDir}/${FONT}`
       : fs.asset(`fonts/${FONT}`);
-  const base64: string = await fs.readFile(path, 'base64');
-  return { base64 };
+  return read(path);
 }
 
 export const deviceGraphics: Graphics = nativeGraphics(Skia, readFont);
