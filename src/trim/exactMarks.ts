@@ -2,7 +2,7 @@ import type { Pace } from '@/tasks/pace';
 import { shrinkToInk } from './inkMap';
 import { scaleRect } from './rects';
 import { findRegions } from './regions';
-import { INK_TONE, type Scan } from './scan';
+import type { Scan } from './scan';
 import { inSteps } from './steps';
 import type { Mark } from './types';
 
@@ -11,17 +11,16 @@ const BLOCK_CELLS = 6;
 
 /** Every ink pixel, gathered into marks whose edges are right to the pixel. */
 export async function findExactMarks(scan: Scan, pace: Pace): Promise<Mark[]> {
-  const { cols, rows, size, darkest } = scan.cells;
+  const { cols, rows, size, inkSum } = scan.cells;
   const blocks = {
     cols: Math.ceil(cols / BLOCK_CELLS),
     rows: Math.ceil(rows / BLOCK_CELLS),
   };
   const inked = new Uint8Array(blocks.cols * blocks.rows);
   await inSteps(rows, pace, y => {
-    const inkTone = INK_TONE;
     const firstBlock = Math.floor(y / BLOCK_CELLS) * blocks.cols;
     for (let x = 0, at = y * cols; x < cols; x++, at++) {
-      if (darkest[at] < inkTone) {
+      if (inkSum[at] > 0) {
         inked[firstBlock + ((x / BLOCK_CELLS) | 0)] = 1;
       }
     }

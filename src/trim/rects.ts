@@ -37,3 +37,18 @@ export function gapBetween(a: PixelRect, b: PixelRect) {
     Math.max(0, a.y - b.y - b.h, b.y - a.y - a.h),
   );
 }
+
+/**
+ * Moves each side in by `widthAt` of its outermost column or row. A rectangle
+ * that would vanish stays as it is.
+ */
+export function insetRect(
+  rect: PixelRect,
+  widthAt: (axis: 'x' | 'y', edge: number, inwards: 1 | -1) => number,
+): PixelRect {
+  const x = rect.x + widthAt('x', rect.x, 1);
+  const y = rect.y + widthAt('y', rect.y, 1);
+  const w = rect.x + rect.w - widthAt('x', rect.x + rect.w - 1, -1) - x;
+  const h = rect.y + rect.h - widthAt('y', rect.y + rect.h - 1, -1) - y;
+  return w > 0 && h > 0 ? { x, y, w, h } : rect;
+}

@@ -90,3 +90,29 @@ export async function findRegions(
   });
   return Array.from(regions.values());
 }
+
+/** About `count` of a region's cells, spread evenly over it. */
+export function sampleCells(region: Region, { cols }: Grid, count: number) {
+  const stride = Math.ceil(region.area / count);
+  const samples: number[] = [];
+  let skip = stride >> 1;
+  for (const { y, from, to } of region.runs) {
+    let x = from + skip;
+    for (; x < to; x += stride) {
+      samples.push(y * cols + x);
+    }
+    skip = x - to;
+  }
+  return samples;
+}
+
+export function paintRegion(
+  target: Uint8Array | Int32Array,
+  { cols }: Grid,
+  region: Region,
+  value: number,
+) {
+  for (const { y, from, to } of region.runs) {
+    target.fill(value, y * cols + from, y * cols + to);
+  }
+}

@@ -10,26 +10,31 @@ const CLEAR_ALPHA = 10;
 /** With these bits set, all three channels are 248 or more. */
 const NEAR_WHITE = 0xf8f8f8;
 const WHITE = 0xffffff;
+const FULL_LIGHT = 3 * 255;
 
 /** Cells on the long side: half a millimetre each on a Letter page. */
 const MAX_CELLS = 640;
 /** One row of a cell's ink bits has to fit a word. */
 const MAX_CELL_PX = 32;
-/** About 25 ms of solid ink without a JIT. */
-const STRIP_PIXELS = 160_000;
+/** About 20 ms of solid ink without a JIT. */
+const STRIP_PIXELS = 60_000;
 
 export interface Grid {
   cols: number;
   rows: number;
 }
 
+export const gridLength = ({ cols, rows }: Grid) => Math.max(cols, rows);
+
 /** The image reduced to square cells, row by row. */
 export interface Cells extends Grid {
   /** A cell's width in pixels. */
   size: number;
-  /** The lowest tone, so that a hairline survives the reduction. */
-  darkest: Uint8Array;
-  /** How far each pixel's tone lies below `INK_TONE`, summed. */
+  /** The darkest ink pixel, so that a hairline survives the reduction. */
+  inkColour: Int32Array;
+  /** That pixel's three channels, summed. */
+  inkLight: Uint16Array;
+  /** How far each pixel's tone lies below `INK_TONE`, summed: 0 without ink. */
   inkSum: Uint32Array;
   /** One pixel from the middle, as 0xBBGGRR. */
   colour: Int32Array;
@@ -39,6 +44,7 @@ export interface Cells extends Grid {
 export interface Scan {
   width: number;
   height: number;
+  lossy: boolean;
   /** One bit for every pixel. */
   ink: InkMap;
   cells: Cells;
@@ -47,7 +53,7 @@ export interface Scan {
   rowTones: Uint8Array;
 }
 
-function emptyScan({ width, height }: PixelSource): Scan {
+function emptyScan({ width, height, lossy }: PixelSource): Scan {
   const size = clamp(
     Math.ceil(Math.max(width, height) / MAX_CELLS),
     1,
@@ -58,12 +64,14 @@ function emptyScan({ width, height }: PixelSource): Scan {
   return {
     width,
     height,
+    lossy,
     ink: emptyInkMap({ x: 0, y: 0, w: width, h: height }, 0),
     cells: {
       cols,
       rows,
       size,
-      darkest: new Uint8Array(cols * rows).fill(255),
+      inkColour: new Int32Array(cols * rows),
+      inkLight: new Uint16Array(cols * rows).fill(FULL_LIGHT),
       inkSum: new Uint32Array(cols * rows),
       colour: new Int32Array(cols * rows),
     },
@@ -78,10 +86,11 @@ function emptyScan({ width, height }: PixelSource): Scan {
  */
 function scanRow(scan: Scan, pixels: Int32Array, y: number) {
   const { width, columnTones } = scan;
-  const { size, cols, darkest, inkSum } = scan.cells;
+  const { size, cols, inkColour, inkLight, inkSum } = scan.cells;
   const { words } = scan.ink;
   const inkTone = INK_TONE;
   const clearAlpha = CLEAR_ALPHA;
+  const fullLight = FULL_LIGHT;
   const nearWhite = NEAR_WHITE;
   const firstWord = y * Math.ceil(width / 32);
   const firstCell = Math.floor(y / size) * cols;
@@ -100,12 +109,14 @@ function scanRow(scan: Scan, pixels: Int32Array, y: number) {
     const end = left + size < width ? left + size : width;
     let bits = 0;
     let sum = 0;
-    let cellTone = 255;
+    let darkest = 0;
+    let leastLight = fullLight;
     for (let bit = 1; x < end; x++, bit <<= 1) {
       const pixel = pixels[x];
       let tone = pixel & 255;
       const green = (pixel >> 8) & 255;
       const blue = (pixel >> 16) & 255;
+      const light = tone + green + blue;
       if (green < tone) {
         tone = green;
       }
@@ -118,8 +129,12 @@ function scanRow(scan: Scan, pixels: Int32Array, y: number) {
       }
       bits |= bit;
       sum += inkTone - tone;
-      if (tone < cellTone) {
-        cellTone = tone;
+      if (light < leastLight) {
+        leastLight = light;
+        darkest = pixel;
+      }
+      if (tone < rowTone) {
+        rowTone = tone;
       }
       if (tone < columnTones[x]) {
         columnTones[x] = tone;
@@ -134,29 +149,22 @@ function scanRow(scan: Scan, pixels: Int32Array, y: number) {
       }
       const cell = firstCell + left / size;
       inkSum[cell] += sum;
-      if (cellTone < darkest[cell]) {
-        darkest[cell] = cellTone;
-      }
-      if (cellTone < rowTone) {
-        rowTone = cellTone;
+      if (leastLight < inkLight[cell]) {
+        inkLight[cell] = leastLight;
+        inkColour[cell] = darkest;
       }
     }
   }
   scan.rowTones[y] = rowTone;
 }
 
-/** Also gives a tone to the cells that are too light to hold ink. */
 function sampleColours(cells: Cells, pixels: Int32Array, row: number) {
-  const { size, cols, colour, darkest } = cells;
+  const { size, cols, colour } = cells;
   const last = pixels.length - 1;
   let x = size >> 1;
   for (let at = row * cols, end = at + cols; at < end; at++, x += size) {
     const pixel = pixels[x < last ? x : last];
-    const rgb = pixel >>> 24 > CLEAR_ALPHA ? pixel & WHITE : WHITE;
-    colour[at] = rgb;
-    if (rgb !== WHITE && darkest[at] === 255) {
-      darkest[at] = Math.min(rgb & 255, (rgb >> 8) & 255, rgb >> 16);
-    }
+    colour[at] = pixel >>> 24 > CLEAR_ALPHA ? pixel & WHITE : WHITE;
   }
 }
 

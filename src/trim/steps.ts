@@ -25,3 +25,15 @@ export function stageOf(pace: Pace, from: number, to: number): Pace {
     return pace(from + (to - from) * fraction);
   };
 }
+
+export async function mapInSteps<From, To>(
+  items: From[],
+  pace: Pace,
+  convert: (item: From) => To,
+) {
+  const converted: To[] = [];
+  await inSteps(items.length, pace, index => {
+    converted.push(convert(items[index]));
+  });
+  return converted;
+}
