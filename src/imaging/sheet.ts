@@ -39,7 +39,8 @@ function planAxis(
   const startIn = Math.max(sheetStart, artStart);
   const endIn = Math.min(sheetStart + sheetLength, artStart + artLength);
   const lengthIn = endIn - startIn;
-  if (lengthIn <= EPSILON_IN) {
+  // Less than half a dot of the artwork's rim would not show.
+  if (lengthIn < Math.min(artLength, 1 / dpi) / 2) {
     return null;
   }
   const size = Math.ceil((lengthIn - EPSILON_IN) * dpi);

@@ -15,13 +15,19 @@ export interface PageStyle {
   parent: Ref;
 }
 
+/**
+ * Renderers round a picture's edges outward. Stopping a hair short keeps an edge
+ * that lies between two dots from taking the next dot too.
+ */
+const HAIR_PT = 0.001;
+
 /** Places the picture by inches. A negative width mirrors it. */
 function drawArtwork(layout: Layout, tile: Tile, area: InchRect) {
   const frame = printableFrame(layout);
-  const width = points(area.wIn);
-  const height = points(area.hIn);
-  const left = frame.left + points(area.xIn - tile.xIn);
-  const bottom = frame.top - points(area.yIn - tile.yIn) - height;
+  const width = points(area.wIn) - 2 * HAIR_PT;
+  const height = points(area.hIn) - 2 * HAIR_PT;
+  const left = frame.left + points(area.xIn - tile.xIn) + HAIR_PT;
+  const bottom = frame.top - points(area.yIn - tile.yIn) - HAIR_PT - height;
   const [across, x] = layout.mirrored ? [-width, left + width] : [width, left];
   return pdf`q ${across} 0 0 ${height} ${x} ${bottom} cm /Artwork Do Q`;
 }
