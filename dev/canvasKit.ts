@@ -1,4 +1,5 @@
 import type { Encoder, Graphics, SkiaApi } from '@/services/graphics';
+import { decodeUpright } from './canvasKitDecode';
 
 /** Past this, the one thread that reads pixels cannot keep the lanes fed. */
 const MAX_LANES = 4;
@@ -24,9 +25,7 @@ export function canvasKitGraphics(
   return {
     skia,
     readFont,
-    // Unlike a device's Skia, CanvasKit decodes at once.
-    decode: async uri =>
-      skia.Image.MakeImageFromEncoded(skia.Data.fromBytes(await readUri(uri))),
+    decode: async uri => decodeUpright(skia, await readUri(uri)),
     openEncoder: () => ({ lanes, encode, dispose() {} }),
     // CanvasKit has no system fonts.
     drawSystemText: () => null,

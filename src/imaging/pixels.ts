@@ -39,8 +39,12 @@ export function readPixels(
   return { width, height, rgba: rgba as Uint8Array };
 }
 
-export function makeImage(skia: SkiaApi, { width, height, rgba }: Pixels) {
-  const info = { width, height, colorType: RGBA, alphaType: PREMULTIPLIED };
+export function makeImage(
+  skia: SkiaApi,
+  { width, height, rgba }: Pixels,
+  alphaType: AlphaType = PREMULTIPLIED,
+) {
+  const info = { width, height, colorType: RGBA, alphaType };
   return using(skia.Data.fromBytes(rgba), data =>
     required(skia.Image.MakeImage(info, data, width * 4), 'make an image'),
   );

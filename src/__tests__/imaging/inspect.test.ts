@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { inspectImage } from '@/imaging';
 import { Cancelled } from '@/tasks/pace';
 import { UserError } from '@/UserError';
+import { findOrientation } from '../../../dev/canvasKitDecode';
 import {
   declaredPng,
   noise,
@@ -46,6 +47,8 @@ const SAMPLES = {
   JPEG: () => noise(40, 40).jpeg().toBuffer(),
   'progressive JPEG': () =>
     noise(40, 40).jpeg({ progressive: true }).toBuffer(),
+  'sideways JPEG': () =>
+    noise(40, 40).withMetadata({ orientation: 6 }).jpeg().toBuffer(),
   'JPEG with a thumbnail': () => SAMPLES.JPEG().then(withThumbnail),
 };
 
@@ -235,6 +238,9 @@ describe.each(Object.entries(SAMPLES))('a %s', (_kind, make) => {
         );
         expect([JPEG.mime, PNG.mime, 'refused']).toContain(verdict);
         expect(source.read.mock.calls).toEqual([[0, 256 * 1024]]);
+        expect(findOrientation(Buffer.from(bytes)) ?? 0).toBeLessThan(
+          bytes.length,
+        );
       },
     );
     await fc.assert(property, { seed: 6, numRuns: 1000 });
