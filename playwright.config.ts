@@ -14,6 +14,7 @@ export default defineConfig({
     ...TABLET,
     baseURL: `http://localhost:${port}`,
     launchOptions: chromiumOptions(),
+    actionTimeout: 60_000,
     screenshot: 'only-on-failure',
   },
   webServer: { command: `npm run dev -- --port ${port} --strictPort`, port },

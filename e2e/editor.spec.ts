@@ -6,7 +6,9 @@ const SIZE_RULE = 'Enter a size between 1 and 200 inches.';
 
 test.beforeEach(async ({ app }) => app.importFile(await borderedPng()));
 
-test('typing 250 never leaves 25 applied, and blocks the export', async ({ app }) => {
+test('typing 250 never leaves 25 applied, and blocks the export', async ({
+  app,
+}) => {
   await app.type('Height', '25');
   await expect(app.field('Width')).toHaveValue('37.50');
   await expect(app.radio('Height')).toBeChecked();
@@ -20,13 +22,17 @@ test('typing 250 never leaves 25 applied, and blocks the export', async ({ app }
   await expect(app.page.getByRole('dialog')).toBeHidden();
 });
 
-test('Export uses the value just typed, then reminds about 100%', async ({ app }) => {
+test('Export uses the value just typed, then reminds about 100%', async ({
+  app,
+}) => {
   await app.radio('A4').tap();
   await app.type('Width', '12,5 in');
   const pdf = await app.exportPdf();
   expect(pdf.name).toBe('Rose.pdf');
   expect(await renderPdf(pdf.bytes, 10)).toHaveLength(2);
-  await expect(app.text('Print at Actual Size / 100% on A4 paper.')).toBeVisible();
+  await expect(
+    app.text('Print at Actual Size / 100% on A4 paper.'),
+  ).toBeVisible();
 });
 
 test('edits survive a reload', async ({ app }) => {
@@ -36,10 +42,14 @@ test('edits survive a reload', async ({ app }) => {
   await expect(app.text(/too narrow for the footer/)).toBeVisible();
   await app.radio('Tabloid').tap();
   await app.toggle('Cut marks').tap();
-  await expect.poll(() => storedProjects(app)).toMatchObject([{ cutMarks: false }]);
+  await expect
+    .poll(() => storedProjects(app))
+    .toMatchObject([{ cutMarks: false }]);
 
   await app.page.reload();
-  await expect(app.card('Rose')).toContainText('18.0 × 12.0 inTabloid · 2 sheets');
+  await expect(app.card('Rose')).toContainText(
+    '18.0 × 12.0 inTabloid · 2 sheets',
+  );
   await app.card('Rose').tap();
   await expect(app.field('Overlap')).toHaveValue('0.125');
   await expect(app.field('Margin')).toHaveValue('0.00');
@@ -65,7 +75,9 @@ test('the lock and the toggles give a haptic tap', async ({ app }) => {
   await expect.poll(() => taps).toHaveLength(2);
 });
 
-test('more than 200 sheets asks first; the export shows progress and can be cancelled', async ({ app }) => {
+test('more than 200 sheets asks first; the export shows progress and can be cancelled', async ({
+  app,
+}) => {
   await app.toggle('Skip blank sheets').tap();
   await app.type('Width', '160');
   await app.button('Export PDF').tap();
@@ -77,10 +89,14 @@ test('more than 200 sheets asks first; the export shows progress and can be canc
   await expect(app.text(/^sheet \d+ of 224$/)).toBeVisible();
   await expect(app.page.getByRole('progressbar')).toBeVisible();
   await app.button('Cancel').tap();
-  await expect.poll(() => storedProjects(app)).toMatchObject([{ status: 'draft', lastPdfUri: null }]);
+  await expect
+    .poll(() => storedProjects(app))
+    .toMatchObject([{ status: 'draft', lastPdfUri: null }]);
 });
 
-test('with every sheet blank, Print and Export are off and say why', async ({ app }) => {
+test('with every sheet blank, Print and Export are off and say why', async ({
+  app,
+}) => {
   await app.button('Back').tap();
   await app.importFile(await draw(50, 50, '').png().toBuffer());
   await expect(app.text(/^Every sheet is blank/)).toBeVisible();
@@ -90,7 +106,9 @@ test('with every sheet blank, Print and Export are off and say why', async ({ ap
   await expect(app.button('Export PDF')).toBeEnabled();
 });
 
-test('the field in use stays in view when a keyboard takes half of the screen', async ({ app }) => {
+test('the field in use stays in view when a keyboard takes half of the screen', async ({
+  app,
+}) => {
   await app.field('Margin').tap();
   await app.page.setViewportSize({ width: 1194, height: 400 });
   await expect(app.field('Margin')).toBeInViewport({ ratio: 1 });

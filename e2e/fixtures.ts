@@ -1,8 +1,11 @@
 import { test as base, expect } from '@playwright/test';
 import sharp from 'sharp';
 import { createMaker } from '../dev/driver/maker';
+import { renderPdf, tapeTogether } from '../test/pdf';
 
 export { expect };
+
+export const DPI = 200;
 
 /** Opens a fresh install. Any uncaught error or outside request fails the test. */
 export const test = base.extend({
@@ -10,7 +13,10 @@ export const test = base.extend({
     const problems = [];
     page.on('pageerror', error => problems.push(error.stack));
     page.on('request', request => {
-      if (/^https?:/.test(request.url()) && !request.url().startsWith(baseURL)) {
+      if (
+        /^https?:/.test(request.url()) &&
+        !request.url().startsWith(baseURL)
+      ) {
         problems.push(request.url());
       }
     });
@@ -23,11 +29,15 @@ export const test = base.extend({
 });
 
 export const storedProjects = app =>
-  app.page.evaluate(() => JSON.parse(localStorage.getItem('projects'))?.data ?? []);
+  app.page.evaluate(
+    () => JSON.parse(localStorage.getItem('projects'))?.data ?? [],
+  );
 
 /** Calls the browser's stand-in for the document directory. */
 export const onFiles = (app, method, path) =>
-  app.page.evaluate(`import('/browser/files.ts').then(({ files }) => files.${method}('${path}'))`);
+  app.page.evaluate(
+    `import('/browser/files.ts').then(({ files }) => files.${method}('${path}'))`,
+  );
 
 export async function pixelsOf(locator) {
   const { data, info } = await sharp(await locator.screenshot())
@@ -41,11 +51,6 @@ export const isRed = (r, g, b) => r > 200 && g < 60 && b < 60;
 export const isGreen = (r, g, b) => g > 100 && r < 60 && b < 60;
 export const isDark = (r, g, b) => r + g + b < 384;
 
-export const colourAt = ({ rgba, width }, x, y) => {
-  const at = (Math.round(y) * width + Math.round(x)) * 4;
-  return [...rgba.subarray(at, at + 3)];
-};
-
 /** The box around a picture's pixels of one colour, in units of `unit` pixels. */
 export function boundsOf({ rgba, width, height }, matches, unit = 1) {
   let [left, top, right, bottom] = [width, height, 0, 0];
@@ -56,7 +61,14 @@ export function boundsOf({ rgba, width, height }, matches, unit = 1) {
       [top, bottom] = [Math.min(top, y), y + 1];
     }
   }
-  return right ? { x: left / unit, y: top / unit, w: (right - left) / unit, h: (bottom - top) / unit } : null;
+  return right
+    ? {
+        x: left / unit,
+        y: top / unit,
+        w: (right - left) / unit,
+        h: (bottom - top) / unit,
+      }
+    : null;
 }
 
 /** Where a colour is in a view, in the page's points, once it has stopped moving. */
@@ -75,5 +87,14 @@ export async function settledBounds(locator, matches) {
 export const middleOf = ({ x, y, w, h }) => ({ x: x + w / 2, y: y + h / 2 });
 
 export function expectNear(actual, expected, tolerance) {
-  expect(Math.abs(actual - expected), `${actual} against ${expected}`).toBeLessThanOrEqual(tolerance);
+  expect(
+    Math.abs(actual - expected),
+    `${actual} against ${expected}`,
+  ).toBeLessThanOrEqual(tolerance);
+}
+
+/** Exports, renders the pages with PDFium, and tapes them together. */
+export async function exportPoster(app, dpi = DPI) {
+  const pages = await renderPdf((await app.exportPdf()).bytes, dpi);
+  return { pages, poster: tapeTogether(pages) };
 }

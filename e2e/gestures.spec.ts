@@ -1,18 +1,34 @@
 import { shifted } from '../dev/driver/maker';
 import { box, draw } from '../test/drawings';
-import { boundsOf, expect, expectNear, isRed, middleOf, pixelsOf, settledBounds, test } from './fixtures';
+import {
+  boundsOf,
+  expect,
+  expectNear,
+  isRed,
+  middleOf,
+  pixelsOf,
+  settledBounds,
+  test,
+} from './fixtures';
 
 let before;
 const artwork = app => settledBounds(app.canvas, isRed);
-const spread = (about, from, to) => [-1, 1].map(side => [shifted(about, side * from), shifted(about, side * to)]);
+const spread = (about, from, to) =>
+  [-1, 1].map(side => [shifted(about, side * from), shifted(about, side * to)]);
 
 // A 4 × 2 in block at the top left of one Letter sheet.
 test.beforeEach(async ({ app }) => {
-  await app.importFile(await draw(600, 300, box(0, 0, 600, 300, 'red')).png().toBuffer());
+  await app.importFile(
+    await draw(600, 300, box(0, 0, 600, 300, 'red'))
+      .png()
+      .toBuffer(),
+  );
   before = await artwork(app);
 });
 
-test('a pinch scales the artwork, the fields follow live, and Undo restores the size', async ({ app }) => {
+test('a pinch scales the artwork, the fields follow live, and Undo restores the size', async ({
+  app,
+}) => {
   await app.slide(spread(middleOf(before), 60, 110));
   await expect(app.field('Width')).toHaveValue(/^[5-7]\./);
   const during = await artwork(app);
@@ -29,7 +45,9 @@ test('a pinch scales the artwork, the fields follow live, and Undo restores the 
   expect(await artwork(app)).toEqual(before);
 });
 
-test('a drag moves the artwork, and a pinch then holds its centre', async ({ app }) => {
+test('a drag moves the artwork, and a pinch then holds its centre', async ({
+  app,
+}) => {
   await app.drag([middleOf(before), shifted(middleOf(before), 120, 200)]);
   const moved = await artwork(app);
   expectNear(moved.x - before.x, 120, 15);
@@ -46,23 +64,33 @@ test('a drag moves the artwork, and a pinch then holds its centre', async ({ app
   expect(await artwork(app)).toMatchObject({ x: before.x, y: before.y });
 });
 
-test('a drag over the edge adds a sheet, and the view holds still until it ends', async ({ app }) => {
+test('a drag over the edge adds a sheet, and the view holds still until it ends', async ({
+  app,
+}) => {
   await app.radio('Portrait').tap();
-  await app.slide([[middleOf(before), shifted(middleOf(before), before.w * 1.3)]]);
+  await app.slide([
+    [middleOf(before), shifted(middleOf(before), before.w * 1.3)],
+  ]);
   expectNear((await artwork(app)).h, before.h, 1);
   await app.lift();
   await expect(app.readout).toHaveText('2 sheets (2 × 1)');
 });
 
-test('two fingers on empty area pan the view, and a double tap fits it', async ({ app }) => {
+test('two fingers on empty area pan the view, and a double tap fits it', async ({
+  app,
+}) => {
   const empty = shifted(middleOf(before), 0, 350);
-  await app.drag(...[0, 80].map(gap => [shifted(empty, gap), shifted(empty, gap + 120, 90)]));
+  await app.drag(
+    ...[0, 80].map(gap => [shifted(empty, gap), shifted(empty, gap + 120, 90)]),
+  );
   const panned = await artwork(app);
   expectNear(panned.x - before.x, 120, 20);
   expectNear(panned.y - before.y, 90, 20);
   await expect(app.button('Undo')).toBeHidden();
 
-  await Promise.all([1, 2].flatMap(() => [app.touch('touchStart', [empty]), app.lift()]));
+  await Promise.all(
+    [1, 2].flatMap(() => [app.touch('touchStart', [empty]), app.lift()]),
+  );
   await expect.poll(() => artwork(app)).toEqual(before);
 });
 
@@ -74,8 +102,15 @@ test('the grid is drawn at every inch', async ({ app }) => {
 
   const { rgba, width } = await pixelsOf(app.canvas);
   const inch = before.w / 4;
-  const row = Math.round(before.y - (await app.canvas.boundingBox()).y + 4.5 * inch);
-  const onGrid = x => isGrid(...rgba.subarray((row * width + x) * 4, (row * width + x) * 4 + 3));
-  const lines = [...Array(width).keys()].filter(x => onGrid(x) && !onGrid(x - 1));
-  expect(lines.map(x => Math.round(((x - before.x) / inch) * 4) / 4)).toEqual([1, 2, 3, 4, 5, 6, 7]);
+  const row = Math.round(
+    before.y - (await app.canvas.boundingBox()).y + 4.5 * inch,
+  );
+  const onGrid = x =>
+    isGrid(...rgba.subarray((row * width + x) * 4, (row * width + x) * 4 + 3));
+  const lines = [...Array(width).keys()].filter(
+    x => onGrid(x) && !onGrid(x - 1),
+  );
+  expect(lines.map(x => Math.round(((x - before.x) / inch) * 4) / 4)).toEqual([
+    1, 2, 3, 4, 5, 6, 7,
+  ]);
 });

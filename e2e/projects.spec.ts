@@ -18,7 +18,9 @@ test('a long press offers Rename, which checks the name', async ({ app }) => {
   await expect(app.card('Роза 龍')).toBeVisible();
 });
 
-test('the menu button offers Duplicate, and the newest card comes first', async ({ app }) => {
+test('the menu button offers Duplicate, and the newest card comes first', async ({
+  app,
+}) => {
   await app.importFile(await borderedPng());
   await app.button('Back').tap();
   await app.button('Options for Rose').tap();
@@ -31,7 +33,9 @@ test('the menu button offers Duplicate, and the newest card comes first', async 
 test.describe('in a metric region', () => {
   test.use({ locale: 'de-DE' });
 
-  test('Settings start on A4, keep the user’s choice, and seed new projects', async ({ app }) => {
+  test('Settings start on A4, keep the user’s choice, and seed new projects', async ({
+    app,
+  }) => {
     const tab = name => app.page.getByRole('tab', { name }).tap();
     await tab('Settings');
     await expect(app.radio('A4')).toBeChecked();
@@ -40,7 +44,9 @@ test.describe('in a metric region', () => {
     await app.radio('Legal').tap();
     await app.type('Margin', '0.5');
     await app.type('Default overlap', '1.5');
-    await expect(app.text('Enter an overlap between 0 and 1 inch.')).toBeVisible();
+    await expect(
+      app.text('Enter an overlap between 0 and 1 inch.'),
+    ).toBeVisible();
     await expect(app.text('12.7 mm')).toBeVisible();
 
     await app.page.reload();

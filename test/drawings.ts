@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { seededRandom } from '../dev/random';
 
 /** Renders SVG shapes on a `paper` colour, or on nothing when that is 'none'. */
 export const draw = (width, height, shapes, paper = 'white') =>
@@ -17,3 +18,18 @@ export const borderedPng = () =>
   draw(300, 200, box(60, 40, 150, 120))
     .png()
     .toBuffer();
+
+/** The shapes as a scanner gives them: a JPEG of cream paper, with sensor noise. */
+export async function scanOf(width, height, shapes) {
+  const pixels = await draw(width, height, shapes, '#eee8d8')
+    .removeAlpha()
+    .raw()
+    .toBuffer();
+  const random = seededRandom(1);
+  const noisy = new Uint8ClampedArray(pixels).map(
+    value => value + (random() - 0.5) * 10,
+  );
+  return sharp(noisy, { raw: { width, height, channels: 3 } })
+    .jpeg({ quality: 90 })
+    .toBuffer();
+}

@@ -56,6 +56,8 @@ export async function startTablet({
     /** Ends the process: no storage call ever returns again. */
     stop() {
       stopped = true;
+      // The save never lands, but starting it clears the autosave's timer.
+      void app.flush();
       onStop();
     },
 

@@ -49,7 +49,7 @@ dialog button {
   background: #8883;
   font: inherit;
 }
-dialog canvas {
+dialog img {
   display: block;
   width: 100%;
   height: 140px;

@@ -32,6 +32,17 @@ export async function askForPhotoAccess() {
   localStorage.setItem(PHOTO_ACCESS, answer);
 }
 
+async function makePhoto(name: string) {
+  const blob = await drawSample(name);
+  const picture = Object.assign(new Image(), {
+    src: URL.createObjectURL(blob),
+    alt: '',
+  });
+  return { name, blob, picture };
+}
+
+let library: Promise<Awaited<ReturnType<typeof makePhoto>>[]> | undefined;
+
 export async function pickPhoto(): Promise<PickResult> {
   if (!localStorage.getItem(PHOTO_ACCESS)) {
     await askForPhotoAccess();
@@ -39,20 +50,15 @@ export async function pickPhoto(): Promise<PickResult> {
   if (localStorage.getItem(PHOTO_ACCESS) !== 'Allow') {
     return { outcome: 'denied' };
   }
-  const pictures = new Map(
-    Object.keys(SAMPLES).map(name => [name, drawSample(name)]),
+  const photos = await (library ??= Promise.all(
+    Object.keys(SAMPLES).map(makePhoto),
+  ));
+  const find = (name: string) => photos.find(photo => photo.name === name);
+  const choice = await ask(
+    'Photos',
+    [...Object.keys(SAMPLES), 'Cancel'],
+    name => find(name)?.picture,
   );
-  const name = await ask('Photos', [...pictures.keys(), 'Cancel'], choice =>
-    pictures.get(choice),
-  );
-  const canvas = pictures.get(name);
-  return canvas
-    ? new Promise(resolve =>
-        canvas.toBlob(
-          blob => resolve(picked(blob!, name)),
-          SAMPLES[name].mime,
-          0.9,
-        ),
-      )
-    : { outcome: 'cancelled' };
+  const photo = find(choice);
+  return photo ? picked(photo.blob, photo.name) : { outcome: 'cancelled' };
 }

@@ -1,6 +1,6 @@
 import { seededRandom } from '../random';
 
-type Pen = CanvasRenderingContext2D;
+type Pen = OffscreenCanvasRenderingContext2D;
 
 const TURN = 2 * Math.PI;
 
@@ -153,11 +153,8 @@ export const SAMPLES: Record<string, Sample> = {
 };
 
 export function drawSample(name: string) {
-  const { width, height, draw } = SAMPLES[name];
-  const canvas = Object.assign(document.createElement('canvas'), {
-    width,
-    height,
-  });
+  const { width, height, mime, draw } = SAMPLES[name];
+  const canvas = new OffscreenCanvas(width, height);
   draw(canvas.getContext('2d', { willReadFrequently: true })!);
-  return canvas;
+  return canvas.convertToBlob({ type: mime, quality: 0.9 });
 }

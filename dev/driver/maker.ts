@@ -6,7 +6,10 @@ type Role = Parameters<Page['getByRole']>[0];
 /** One finger's way across the screen. */
 type Stroke = [from: Point, to: Point];
 
-export const shifted = ({ x, y }: Point, dx: number, dy = 0) => ({ x: x + dx, y: y + dy });
+export const shifted = ({ x, y }: Point, dx: number, dy = 0) => ({
+  x: x + dx,
+  y: y + dy,
+});
 
 export async function centreOf(locator: Locator) {
   const { x, y, width, height } = (await locator.boundingBox())!;
@@ -16,12 +19,16 @@ export async function centreOf(locator: Locator) {
 /** Works the app in Chromium as a person would: by its labels, and by touch. */
 export async function createMaker(page: Page) {
   const session = await page.context().newCDPSession(page);
-  const named = (role: Role) => (name: string | RegExp) => page.getByRole(role, { name, exact: true });
+  const named = (role: Role) => (name: string | RegExp) =>
+    page.getByRole(role, { name, exact: true });
   const button = named('button');
   const field = named('textbox');
   const canvas = named('img')('Sheet layout');
 
-  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[]) =>
+  const touch = (
+    type: 'touchStart' | 'touchMove' | 'touchEnd',
+    points: Point[],
+  ) =>
     session.send('Input.dispatchTouchEvent', {
       type,
       touchPoints: points.map((point, id) => ({ ...point, id })),
@@ -30,12 +37,17 @@ export async function createMaker(page: Page) {
 
   /** Moves the fingers and leaves them on the screen. */
   async function slide(strokes: Stroke[], steps = 12) {
-    await touch('touchStart', strokes.map(([from]) => from));
+    await touch(
+      'touchStart',
+      strokes.map(([from]) => from),
+    );
     for (let step = 1; step <= steps; step++) {
       const part = step / steps;
       await touch(
         'touchMove',
-        strokes.map(([from, to]) => shifted(from, (to.x - from.x) * part, (to.y - from.y) * part)),
+        strokes.map(([from, to]) =>
+          shifted(from, (to.x - from.x) * part, (to.y - from.y) * part),
+        ),
       );
     }
   }
@@ -53,8 +65,12 @@ export async function createMaker(page: Page) {
 
   /** Picks a file by its path, or by its bytes and a name. */
   async function pickFile(file: string | Buffer, name = 'Rose.png') {
-    await (await openChooser()).setFiles(
-      typeof file === 'string' ? file : { name, buffer: file, mimeType: 'application/octet-stream' },
+    await (
+      await openChooser()
+    ).setFiles(
+      typeof file === 'string'
+        ? file
+        : { name, buffer: file, mimeType: 'application/octet-stream' },
     );
   }
 
@@ -68,7 +84,8 @@ export async function createMaker(page: Page) {
     toggle: named('switch'),
     slider: named('slider'),
     image: named('img'),
-    text: (text: string | RegExp) => page.getByText(text, { exact: true }).filter({ visible: true }),
+    text: (text: string | RegExp) =>
+      page.getByText(text, { exact: true }).filter({ visible: true }),
     card: (name: string) => button(new RegExp(`^${name} ?[\\d.]+ ×`)),
     readout: page.getByRole('status'),
     touch,
@@ -93,7 +110,10 @@ export async function createMaker(page: Page) {
       const downloading = page.waitForEvent('download');
       await button(startWith).tap();
       const download = await downloading;
-      return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+      return {
+        name: download.suggestedFilename(),
+        bytes: await readFile(await download.path()),
+      };
     },
   };
 }

@@ -1,12 +1,15 @@
 import uuid from 'react-native-uuid';
 import type { Services } from '@/services/types';
-import { UserError } from '@/UserError';
+import { NO_SPACE, UserError, writing } from '@/UserError';
 import { analysisFile, createFolders } from './folders';
-import { IMAGE_MISSING, NO_SPACE, writing, type Notices } from './notices';
+import type { Notices } from './notices';
 import { projectsFormat, type Project } from './project';
 import { isValidName, NAME_RULE, nameForCopy, tidyName } from './projectName';
 import { printsTheSame } from './revise';
 import { createSaved } from './saved';
+
+const IMAGE_MISSING =
+  'This project’s image is no longer on this device. Import it again to print it.';
 
 /** The fields of a project that has just come into being. */
 export function newIdentity() {

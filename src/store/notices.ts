@@ -1,23 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-import { UserError } from '@/UserError';
-
-export const NO_SPACE = 'Not enough space to save this project.';
-export const IMAGE_MISSING =
-  'This project’s image is no longer on this device. Import it again to print it.';
-
-/** The platforms give no code for a full disk, so any failed write reads as one. */
-export const writing = <T>(write: Promise<T>) =>
-  write.catch(() => {
-    throw new UserError(NO_SPACE);
-  });
-
-export function messageFor(error: unknown, fallback: string) {
-  if (error instanceof UserError) {
-    return error.message;
-  }
-  console.warn(error);
-  return fallback;
-}
 
 export interface Notice {
   message: string;

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import type { KeyValueStore } from '@/services/types';
 import { createQueue } from '@/tasks/queue';
-import { writing } from './notices';
+import { writing } from '@/UserError';
 
 export const FORMAT_VERSION = 1;
 const AUTOSAVE_MS = 500;

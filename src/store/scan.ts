@@ -2,8 +2,8 @@ import { makePreviews, openArtwork, readRows } from '@/imaging';
 import type { FileData, Services } from '@/services/types';
 import type { Pace } from '@/tasks/pace';
 import { analyseImage, encodeAnalysis } from '@/trim';
+import { writing } from '@/UserError';
 import { analysisFile, projectFile, workFile } from './folders';
-import { writing } from './notices';
 import type { Project } from './project';
 
 /** The share of a scan's progress that the analysis takes; previews take the rest. */

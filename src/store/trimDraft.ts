@@ -9,6 +9,7 @@ import {
   DEFAULT_SENSITIVITY,
   findTrim,
   type Analysis,
+  type TrimFinding,
   type TrimSettings,
 } from '@/trim';
 import { wholeImage, type Project } from './project';
@@ -22,7 +23,7 @@ export const AUTO_TRIM: TrimSettings = {
 
 /** A trim being adjusted. The project changes only when the user is done. */
 export interface TrimDraft {
-  analysis: Analysis;
+  find: (settings: TrimSettings) => TrimFinding;
   image: PixelRect;
   settings: TrimSettings;
   box: PixelRect;
@@ -35,13 +36,13 @@ export function refind(
   change: Partial<TrimSettings>,
 ): TrimDraft {
   const settings = { ...draft.settings, ...change };
-  const box = findTrim(draft.analysis, settings).box ?? draft.image;
+  const box = draft.find(settings).box ?? draft.image;
   return { ...draft, settings, box };
 }
 
 export function startDraft(project: Project, analysis: Analysis): TrimDraft {
   const draft = {
-    analysis,
+    find: (settings: TrimSettings) => findTrim(analysis, settings),
     image: wholeImage(project),
     settings: project.trimSettings,
     keepScale: project.keepScale,
@@ -52,8 +53,8 @@ export function startDraft(project: Project, analysis: Analysis): TrimDraft {
 }
 
 /** The marks worth pointing out, given where the box is now. */
-export function marksOf({ analysis, settings, box }: TrimDraft) {
-  const { leftOut, strays } = findTrim(analysis, settings);
+export function marksOf({ find, settings, box }: TrimDraft) {
+  const { leftOut, strays } = find(settings);
   return {
     leftOut: leftOut.filter(mark => !containsRect(box, mark)),
     strays: strays.filter(mark => containsRect(box, mark)),

@@ -45,13 +45,14 @@ export const palettes = { dark, light };
 /** Drawn on or over paper, which is white in both themes. */
 export const onPaper = {
   paper: '#FFFFFF',
-  margin: '#C9C6D2',
+  margin: '#BBB7C7',
   outline: '#6D3FD6',
   /** Keeps an outline visible over dark artwork. */
   halo: '#FFFFFFB3',
+  bounds: '#797585',
   overlap: '#8B5CF64D',
   grid: '#0891B299',
-  skipped: '#57536359',
+  skipped: '#57536330',
   label: '#17151DE0',
   labelText: '#FFFFFF',
   trimmed: '#0D0C1099',

@@ -6,8 +6,8 @@ import { MessagePage } from '@/components/common/MessagePage';
 import { EditorContext, useApp } from '@/contexts/AppContext';
 import { useLoaded } from '@/hooks/useLoaded';
 import type { Editor } from '@/store/editor';
-import { messageFor } from '@/store/notices';
 import { useTheme } from '@/theme';
+import { messageFor } from '@/UserError';
 
 const close = (editor: Editor) => editor.close();
 

@@ -4,8 +4,8 @@ import { Field } from '@/components/common/Field';
 import { Copy, Layers, Pencil, Trash } from '@/components/common/icons';
 import { useApp } from '@/contexts/AppContext';
 import { useDialogs } from '@/contexts/DialogContext';
-import { messageFor } from '@/store/notices';
 import type { Project } from '@/store/project';
+import { messageFor } from '@/UserError';
 
 interface Props {
   project: Project;

@@ -1,12 +1,10 @@
 import {
-  FilterMode,
   Group,
-  Image,
   LinearGradient,
-  MipmapMode,
   Rect,
   type SkImage,
 } from '@shopify/react-native-skia';
+import { Bitmap } from '@/components/common/Bitmap';
 import { onPaper } from '@/theme';
 import type { PixelRect } from '@/tiling/rect';
 
@@ -47,15 +45,7 @@ export const TrimScene = ({
         mode="repeat"
       />
     </Rect>
-    <Image
-      image={pixels}
-      fit="fill"
-      rect={skRect(pixelsAt)}
-      sampling={{
-        filter: crisp ? FilterMode.Nearest : FilterMode.Linear,
-        mipmap: MipmapMode.Linear,
-      }}
-    />
+    <Bitmap image={pixels} at={skRect(pixelsAt)} crisp={crisp} />
     <Group clip={skRect(box)} invertClip>
       <Rect rect={skRect(image)} color={onPaper.trimmed} />
       <Rect

@@ -3,8 +3,7 @@ import {
   isErrorWithCode,
   pick,
 } from '@react-native-documents/picker';
-import { NO_SPACE, writing } from '@/store/notices';
-import { UserError } from '@/UserError';
+import { NO_SPACE, UserError, writing } from '@/UserError';
 import type { PickResult } from '../types';
 import { copyContent, move, remove } from './disk';
 import { fromFileUrl, isFileUrl } from './fileUrl';

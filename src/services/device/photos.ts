@@ -1,6 +1,5 @@
 import { launchImageLibrary, type Asset } from 'react-native-image-picker';
-import { NO_SPACE } from '@/store/notices';
-import { UserError } from '@/UserError';
+import { NO_SPACE, UserError } from '@/UserError';
 import type { PickResult } from '../types';
 import { exists } from './disk';
 import { fromFileUrl } from './fileUrl';

@@ -1,4 +1,4 @@
-import { writing } from '@/store/notices';
+import { writing } from '@/UserError';
 import type { PickedFile } from '../types';
 import * as disk from './disk';
 import { temporaryPath } from './temporary';

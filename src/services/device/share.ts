@@ -1,5 +1,5 @@
 import Share from 'react-native-share';
-import { writing } from '@/store/notices';
+import { writing } from '@/UserError';
 import { copy, documentPath } from './disk';
 import { toFileUrl } from './fileUrl';
 import { sharedPath } from './temporary';

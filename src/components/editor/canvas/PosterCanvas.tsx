@@ -1,9 +1,7 @@
 import {
   Canvas,
-  FilterMode,
+  DashPathEffect,
   Group,
-  Image,
-  MipmapMode,
   Picture,
   Rect,
   useFont,
@@ -24,6 +22,7 @@ import {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { Bitmap } from '@/components/common/Bitmap';
 import type { Frame } from '@/hooks/useMeasured';
 import type { Project } from '@/store/project';
 import { onPaper, type } from '@/theme';
@@ -33,8 +32,6 @@ import labelFont from '../../../../assets/fonts/Inter-SemiBold.ttf';
 import { drawGuides } from './drawGuides';
 import { useCanvasGestures } from './useCanvasGestures';
 import { fitViewport, onScreen, posterArea } from './viewport';
-
-const SMOOTH = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
 export interface CanvasControls {
   fitView(): void;
@@ -98,8 +95,9 @@ export const PosterCanvas = memo(
     const printable = useDerivedValue(() =>
       onScreen(posterArea(axes, cols.get(), rows.get(), 0), view.get()),
     );
+    const bounds = useDerivedValue(() => onScreen(area.get(), view.get()));
     const pixelsToScreen = useDerivedValue(() => {
-      const to = onScreen(area.get(), view.get());
+      const to = bounds.get();
       return [
         { translateX: mirrored ? to.x + to.width : to.x },
         { translateY: to.y },
@@ -134,20 +132,20 @@ export const PosterCanvas = memo(
             <Rect rect={paper} color={onPaper.margin} />
             <Rect rect={printable} color={onPaper.paper} />
             <Group transform={pixelsToScreen}>
-              <Group clip={{ x: 0, y: 0, width: crop.w, height: crop.h }}>
-                <Image
-                  image={preview}
-                  fit="fill"
-                  sampling={SMOOTH}
-                  rect={{
-                    x: -crop.x,
-                    y: -crop.y,
-                    width: pixelW,
-                    height: pixelH,
-                  }}
-                />
-              </Group>
+              <Bitmap
+                image={preview}
+                at={{ x: -crop.x, y: -crop.y, width: pixelW, height: pixelH }}
+                window={{ x: 0, y: 0, width: crop.w, height: crop.h }}
+              />
             </Group>
+            <Rect
+              rect={bounds}
+              color={onPaper.bounds}
+              style="stroke"
+              strokeWidth={1}
+            >
+              <DashPathEffect intervals={[4, 4]} />
+            </Rect>
             <Picture picture={guides} />
           </Canvas>
         </View>
