@@ -53,10 +53,6 @@ async function readAsPaper(scan: Scan, exact: Mark[], pace: Pace) {
     return null;
   }
   await pace(0.5);
-  const texture = await textureOf(sheet, pace);
-  if (texture === 'flat' || (texture === 'evenWhite' && !lossy)) {
-    return null;
-  }
   const marks = await findPaperMarks(scan, sheet, bounds, pace);
   const box = uniteAll(
     marks.filter(mark => mark.countsFrom <= DEFAULT_SENSITIVITY),
@@ -64,9 +60,10 @@ async function readAsPaper(scan: Scan, exact: Mark[], pace: Pace) {
   if (!box) {
     return null;
   }
-  return texture === 'grainy' || wasScanned(sheet.cells, marks, box)
-    ? marks
-    : null;
+  const texture = await textureOf(sheet, box, pace);
+  const bleached =
+    texture === 'evenWhite' && lossy && wasScanned(sheet.cells, marks, box);
+  return texture === 'grainy' || bleached ? marks : null;
 }
 
 /** Auto's marks: those on the paper where there is paper, and otherwise all ink. */

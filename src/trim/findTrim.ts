@@ -40,7 +40,7 @@ export function findTrim(
       .slice(0, MAX_LEFT_OUT)
       .map(mark => mark.rect),
     strays: findStrays(counted)
-      .filter(mark => mark.visible && !isAmong(kept, mark))
+      .filter(mark => mark.visible)
       .map(mark => mark.rect),
   };
 }

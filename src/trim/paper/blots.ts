@@ -6,6 +6,9 @@ import { inSteps, mapInSteps } from '../steps';
 import { depthInSheet } from './outline';
 import type { Page } from './page';
 
+/** Three times a page of small print. More is a printed pattern, not a drawing. */
+const MAX_BLOTS = 15_000;
+
 /** One unbroken patch that is darker than the paper: a stroke, a letter, a speck. */
 export interface Blot extends Region {
   /** The pixels that its ink would cover if it were solid black. */
@@ -82,5 +85,7 @@ export async function findBlots(page: Page, pace: Pace): Promise<Blot[]> {
     }
   });
   const regions = await findRegions(mask, cells, pace);
-  return mapInSteps(regions, pace, region => measure(region, page));
+  return regions.length > MAX_BLOTS
+    ? []
+    : mapInSteps(regions, pace, region => measure(region, page));
 }

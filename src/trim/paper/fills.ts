@@ -7,6 +7,8 @@ import { BARE_SHARE } from './texture';
 
 /** The edge of a shadow changes by less than this percentage over two cells. */
 const DRAWN_EDGE = 25;
+/** A softer edge than this many cells wide does not part two surfaces. */
+const SOFT_EDGE_CELLS = 8;
 /** Creases and cockles darken paper by less than this percentage. */
 const MIN_WASH = 7;
 /** White paper lay flat in a scanner, where they stay under this. */
@@ -58,13 +60,14 @@ async function flood({ level, outline }: Sheet, minDepth: number, pace: Pace) {
     inland.reverse();
     await pace();
   }
-  return inland
-    .filter(node => floor[node] <= water[node] * (1 - minDepth / 100))
-    .map(node => ({
-      cell:
-        (Math.floor(node / across) * outline.cols + (node % across)) * SPACING,
-      shore: water[node],
-    }));
+  const isPool = (node: number) =>
+    floor[node] <= water[node] * (1 - minDepth / 100);
+  return inland.filter(isPool).map(node => ({
+    cell:
+      (Math.floor(node / across) * outline.cols + (node % across)) * SPACING,
+    shore: water[node],
+    atShore: ![-1, 1, -across, across].every(step => isPool(node + step)),
+  }));
 }
 
 async function addWashes(contrast: Uint8Array, sheet: Sheet, pace: Pace) {
@@ -72,14 +75,16 @@ async function addWashes(contrast: Uint8Array, sheet: Sheet, pace: Pace) {
   const minDepth =
     paper.level / cells.gain >= INK_TONE ? MIN_WASH_ON_WHITE : MIN_WASH;
   const pools = await flood(sheet, minDepth, pace);
-  const radius = SPACING / 2;
+
   await inSteps(pools.length, pace, index => {
-    const { cell, shore } = pools[index];
+    const { cell, shore, atShore } = pools[index];
+    // A soft edge fades on beyond the last cell that is deep enough.
+    const radius = atShore ? SPACING : SPACING / 2;
     for (let dy = -radius; dy <= radius; dy++) {
       const middle = cell + dy * outline.cols;
       for (let at = middle - radius; at <= middle + radius; at++) {
         const percent = 100 - (100 * level[at]) / shore;
-        if (percent >= minDepth && cells.inkSum[at] > 0) {
+        if (percent >= MIN_WASH / 2 && cells.inkSum[at] > 0) {
           contrast[at] = Math.max(contrast[at], percent + MIN_WASH - minDepth);
         }
       }
@@ -101,9 +106,22 @@ async function addColours(
     const blue = (colour[at] >> 16) / paperBlue;
     const cast = 1 - Math.min(red, green, blue) / Math.max(red, green, blue);
     return (
+      level[at] < paper.level &&
       cast > (red >= green && green >= blue ? MAX_BROWNING : MAX_CAST) &&
       darkest[at] >= BARE_SHARE * level[at]
     );
+  }
+  // The wash ends somewhere in the next square, which is not wholly coloured.
+  function paintAround(x: number, y: number) {
+    const from = Math.max(0, x - SPACING + 1);
+    const to = Math.min(cols, x + 2 * SPACING - 1);
+    for (
+      let row = Math.max(0, y - SPACING + 1);
+      row < y + 2 * SPACING - 1;
+      row++
+    ) {
+      contrast.fill(DRAWN_EDGE, row * cols + from, row * cols + to);
+    }
   }
   await inSteps(Math.floor(rows / SPACING), pace, row => {
     const last = SPACING - 1;
@@ -118,26 +136,35 @@ async function addColours(
         isColoured(at + last * cols) &&
         isColoured(at + last * cols + last)
       ) {
-        for (let line = 0; line < SPACING; line++) {
-          contrast.fill(
-            DRAWN_EDGE,
-            at + line * cols,
-            at + line * cols + SPACING,
-          );
-        }
+        paintAround(x, row * SPACING);
       }
     }
   });
 }
 
+/** Whether a cell is in a fill, or on the soft edge that leads to one. */
+function leadsToFill(ground: Uint8Array, from: number, step: number) {
+  let at = from;
+  for (
+    let left = SOFT_EDGE_CELLS;
+    left > 0 && ground[at] === Ground.Unsure;
+    left--
+  ) {
+    at += step;
+  }
+  return ground[at] === Ground.Fill;
+}
+
 /** Adds the artwork that is too wide to be a stroke. */
 export async function addFills(contrast: Uint8Array, sheet: Sheet, pace: Pace) {
   const { ground, steps, outline } = sheet;
+  const directions = [-1, 1, -outline.cols, outline.cols];
+  const inFill = (at: number) =>
+    directions.some(step => leadsToFill(ground, at, step));
   await inSteps(outline.rows, pace, y => {
-    const { Paper, Fill } = Ground;
+    const { Paper } = Ground;
     for (let at = y * outline.cols, end = at + outline.cols; at < end; at++) {
-      const kind = ground[at];
-      if (kind !== Paper && (kind === Fill || steps[at] >= DRAWN_EDGE)) {
+      if (ground[at] !== Paper && (steps[at] >= DRAWN_EDGE || inFill(at))) {
         contrast[at] = Math.max(
           contrast[at],
           Math.min(steps[at], 100),

@@ -3,11 +3,10 @@ import { gridLength, type Cells } from '../scan';
 import { quantile, sumOf } from '../statistics';
 import type { Blot } from './blots';
 import type { Page } from './page';
+import { RULED_STRENGTH } from './ruling';
 
 /** Light pencil is over this percentage darker than paper; a stain is under it. */
 const PENCIL_STRENGTH = 7;
-/** What erasing leaves of a printed rule is under this percentage. */
-const RULED_STRENGTH = 13;
 /** Pen and print are over this percentage, even where they are thin. */
 export const PEN_STRENGTH = 25;
 /** A dot is as wide as any lens's blur plus this share: half a millimetre in all. */

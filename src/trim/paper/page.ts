@@ -17,12 +17,7 @@ export interface Page extends Sheet {
 export async function readPage(sheet: Sheet, pace: Pace): Promise<Page> {
   const contrast = await findStrokes(sheet, pace);
   await clearOutside(contrast, sheet.outline, pace);
-  const ruled = await eraseRuling(
-    contrast,
-    sheet.cells,
-    sheet.paper.rect,
-    pace,
-  );
+  const ruled = await eraseRuling(contrast, sheet, pace);
   await addFills(contrast, sheet, pace);
   await clearOutside(contrast, sheet.outline, pace);
   return {

@@ -1,4 +1,6 @@
 import type { Pace } from '@/tasks/pace';
+import type { PixelRect } from '@/tiling/rect';
+import { growRect, intersectRects, scaleRect } from '../rects';
 import { sampleCells } from '../regions';
 import { INK_TONE, type Cells } from '../scan';
 import { inSteps } from '../steps';
@@ -13,7 +15,9 @@ const MIN_BLANK_SHARE = 0.1;
 /** On a digital canvas nearly every blank cell matches the next exactly. */
 const MIN_MATCHING_SHARE = 0.9;
 
+/** Enough to measure a share of a few percent, and the fewest that will do. */
 const GRAIN_SAMPLES = 1500;
+const MIN_MARGIN_SAMPLES = 60;
 /** JPEG flattens grain within blocks of this width, so samples lie a block apart. */
 const JPEG_BLOCK_PX = 8;
 /** A cell darker than this share of the paper's level has a stroke in it. */
@@ -47,12 +51,19 @@ export function hasCleanCanvas({ inkSum, colour }: Cells) {
   );
 }
 
-/** Tells real paper from a background that a computer filled in. */
-export async function textureOf({ cells, paper, level }: Sheet, pace: Pace) {
+/**
+ * Tells real paper from a background that a computer filled in, by the margins
+ * around `artwork`: closer in, JPEG ringing would pass for grain.
+ */
+export async function textureOf(
+  { cells, paper, level }: Sheet,
+  artwork: PixelRect,
+  pace: Pace,
+) {
   const { colour, darkest, inkSum, cols, size } = cells;
   const apart = Math.ceil(JPEG_BLOCK_PX / size);
   const steps = [apart, apart * cols];
-  const around = steps.flatMap(step => [-2 * step, -step, 0, step, 2 * step]);
+  const around = steps.flatMap(step => [-step, 0, step]);
   function isBump(at: number, step: number) {
     const before = lumaOf(colour[at]) - lumaOf(colour[at - step]);
     const after = lumaOf(colour[at]) - lumaOf(colour[at + step]);
@@ -60,7 +71,16 @@ export async function textureOf({ cells, paper, level }: Sheet, pace: Pace) {
       Math.min(before, after) > MIN_BUMP || Math.max(before, after) < -MIN_BUMP
     );
   }
-  const samples = sampleCells(paper, cells, GRAIN_SAMPLES);
+  const ringing = growRect(artwork, 2 * JPEG_BLOCK_PX);
+  const anywhere = sampleCells(paper, cells, GRAIN_SAMPLES);
+  const inMargins = anywhere.filter(
+    at =>
+      !intersectRects(
+        ringing,
+        scaleRect({ x: at % cols, y: Math.floor(at / cols), w: 1, h: 1 }, size),
+      ),
+  );
+  const samples = inMargins.length >= MIN_MARGIN_SAMPLES ? inMargins : anywhere;
   let bare = 0;
   let bumpy = 0;
   let evenWhite = 0;
