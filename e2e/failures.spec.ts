@@ -120,8 +120,12 @@ test.describe('in the Editor', () => {
   test('an unexpected error has a way back, and loses no edit', async ({
     app,
   }) => {
-    const mend = await breakMethod(app, 'Number.prototype.toFixed');
     await app.toggle('Mirror').tap();
+    const mend = await breakMethod(
+      app,
+      'HTMLCanvasElement.prototype.getContext',
+    );
+    await app.button('Adjust').tap();
     await expect(app.text('Something went wrong')).toBeVisible();
     await mend();
     await app.button('Back to Projects').tap();

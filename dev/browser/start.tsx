@@ -6,6 +6,7 @@ import { files } from './files';
 import { createBrowserGraphics } from './graphics';
 import { print, share } from './output';
 import { askForPhotoAccess, pickFile, pickPhoto } from './pickers';
+import { keepTouchesWhereTheyBegan } from './touches';
 
 const services: Services = {
   graphics: createBrowserGraphics(),
@@ -31,6 +32,7 @@ const services: Services = {
   appVersion: version,
 };
 
+keepTouchesWhereTheyBegan();
 createRoot(document.getElementById('root')!).render(
   <App services={services} />,
 );

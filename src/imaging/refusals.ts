@@ -19,10 +19,10 @@ export const damaged = () =>
     'This image is damaged or did not finish downloading. Try another copy.',
   );
 
-export function checkFileSize(bytes: number) {
-  if (bytes > MAX_MEGABYTES * 1e6) {
+export function checkFileSize(bytes: number, megabytes = MAX_MEGABYTES) {
+  if (bytes > megabytes * 1e6) {
     throw new UserError(
-      `This file is ${inMillions(bytes)} MB. The limit is ${MAX_MEGABYTES} MB.`,
+      `This file is ${inMillions(bytes)} MB. The limit is ${megabytes} MB.`,
     );
   }
 }

@@ -47,6 +47,8 @@ export interface Graphics {
   skia: SkiaApi;
   /** The whole image in memory, upright. Null when it cannot be decoded. */
   decode(uri: string): Promise<SkImage | null>;
+  /** Set where `decode` cannot take a file as large as the app otherwise allows. */
+  maxFileMegabytes?: number;
   openEncoder(): Encoder;
   /** The TrueType file of the app's regular face. */
   readFont(): Promise<Uint8Array>;

@@ -29,7 +29,11 @@ export function createImporter(
   let running: AbortController | null = null;
 
   async function createProject(file: PickedFile, pace: Pace) {
-    const { mime } = await inspectImage(file, pace);
+    const { mime } = await inspectImage(
+      file,
+      pace,
+      services.graphics.maxFileMegabytes,
+    );
     const identity = newIdentity();
     const { id } = identity;
     const imageUri = projectFile(

@@ -1,7 +1,7 @@
-import { makePreviews, openArtwork, readRows } from '@/imaging';
+import { makePreviews, openArtwork, readRows, type Artwork } from '@/imaging';
 import type { FileData, Services } from '@/services/types';
 import type { Pace } from '@/tasks/pace';
-import { analyseImage, encodeAnalysis } from '@/trim';
+import { analyseImage, encodeAnalysis, type PixelSource } from '@/trim';
 import { writing } from '@/UserError';
 import { analysisFile, projectFile, workFile } from './folders';
 import type { Project } from './project';
@@ -13,6 +13,13 @@ const part =
   (pace: Pace, from: number, to: number): Pace =>
   fraction =>
     pace(fraction === undefined ? undefined : from + fraction * (to - from));
+
+export const pixelsOf = (artwork: Artwork, lossy: boolean): PixelSource => ({
+  width: artwork.width,
+  height: artwork.height,
+  lossy,
+  readRows: (top, count) => readRows(artwork, top, count),
+});
 
 /** Decodes a project's image once, and stores all that is derived from its pixels. */
 export async function scanImage(
@@ -29,14 +36,8 @@ export async function scanImage(
 
   const artwork = await openArtwork(graphics, files, imageUri);
   try {
-    const { width, height } = artwork;
     const analysis = await analyseImage(
-      {
-        width,
-        height,
-        lossy: imageMime === 'image/jpeg',
-        readRows: (top, count) => readRows(artwork, top, count),
-      },
+      pixelsOf(artwork, imageMime === 'image/jpeg'),
       part(pace, 0, ANALYSIS_SHARE),
     );
     const { extension, preview, thumbnail } = await makePreviews(
@@ -46,8 +47,8 @@ export async function scanImage(
     );
     await store(analysisFile(id), encodeAnalysis(analysis));
     const image = {
-      pixelW: width,
-      pixelH: height,
+      pixelW: artwork.width,
+      pixelH: artwork.height,
       previewUri: await store(projectFile(id, `preview.${extension}`), preview),
       thumbUri: await store(projectFile(id, `thumb.${extension}`), thumbnail),
     };

@@ -80,6 +80,18 @@ test.each([
   expect(tablet.release).toHaveBeenCalledTimes(1);
 });
 
+test('a file over the platform’s limit is refused unread', async () => {
+  const file = { size: 201e6, read: jest.fn(), release: tablet.release };
+  tablet.services.graphics = {
+    ...tablet.services.graphics,
+    maxFileMegabytes: 200,
+  };
+  tablet.services.pickers.files.mockResolvedValue({ outcome: 'picked', file });
+  await tablet.app.importer.importFrom('files');
+  expect(state().message).toBe('This file is 201 MB. The limit is 200 MB.');
+  expect(file.read).not.toHaveBeenCalled();
+});
+
 test('a full disk rolls the import back', async () => {
   tablet.intercept = diskFull;
   await tablet.import();

@@ -22,11 +22,11 @@ const STEPS = [
   ],
   [
     'Cut',
-    'On each sheet, cut off the left and top margins wherever another sheet joins. Lay a ruler from one cut mark to the one opposite.',
+    'Cut off a sheet’s left and top margins where it has a neighbour. Cut from one solid mark to the solid mark opposite. Rule both lines first, since one cut takes a mark of the other.',
   ],
   [
     'Join',
-    'Lay each cut edge over its neighbour, on that sheet’s marks, so that the artwork runs on unbroken. Tape each row, then join the rows.',
+    'Lay each cut edge on its neighbour’s dashed marks (the solid ones, with no overlap), so that the artwork runs on unbroken. Tape each row, then join the rows.',
   ],
 ];
 

@@ -15,8 +15,9 @@ export type ImageMime = (typeof IMAGE_MIMES)[number];
 export async function inspectImage(
   source: ByteSource,
   pace: Pace,
+  maxMegabytes?: number,
 ): Promise<{ mime: ImageMime }> {
-  checkFileSize(source.size);
+  checkFileSize(source.size, maxMegabytes);
   const reader = createReader(source, pace);
   if (await startsWith(reader, JPEG_SIGNATURE)) {
     await checkJpeg(reader);

@@ -19,7 +19,10 @@ export function createReader(source: ByteSource, pace: Pace): Reader {
   let start = 0;
   let window: Uint8Array = new Uint8Array(0);
   return {
-    size: source.size,
+    // A picker's stated size is corrected by the first read.
+    get size() {
+      return source.size;
+    },
     async from(offset, atLeast) {
       if (offset < 0 || offset + atLeast > source.size) {
         throw damaged();

@@ -17,4 +17,8 @@ function readFont() {
   return read(path);
 }
 
-export const deviceGraphics: Graphics = nativeGraphics(Skia, readFont);
+export const deviceGraphics: Graphics = {
+  ...nativeGraphics(Skia, readFont),
+  // Skia buffers the file on Android's Java heap, at over twice its size.
+  maxFileMegabytes: Platform.OS === 'android' ? 200 : undefined,
+};
