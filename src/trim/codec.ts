@@ -6,7 +6,7 @@ import type { Analysis, Mark } from './types';
 // and a checksum of all that.
 
 /** Raise this when the layout changes, or the way that marks are found. */
-const FORMAT_VERSION = 3;
+const FORMAT_VERSION = 4;
 const HEADER_WORDS = 10;
 const MARK_WORDS = 6;
 /** Squares of 256 pixels are far coarser than the largest image needs. */

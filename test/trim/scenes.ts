@@ -126,6 +126,9 @@ export const ON_PAPER = {
     art: FLOWER,
     over: line(792, 80, 791, 520, '#555'),
   },
+  'faded print all over the page': {
+    art: `<g opacity="0.14">${writing(40, 90)}</g>` + dot(400, 300, 4),
+  },
   'faint pencil': { art: FLOWER + line(90, 70, 700, 85, '#cdc8bb') },
   'blue pencil on yellow paper': {
     art: FLOWER + line(90, 70, 200, 120, '#a8ccaa', 3),

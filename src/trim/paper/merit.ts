@@ -23,6 +23,8 @@ const FLECK_TILES = 6;
 const FLECKS_PER_TILE = 3;
 /** On flecked paper a mark has to be this many times as strong as the flecks. */
 const FLECK_MARGIN = 2;
+/** Over this share of the average ink, the "flecks" are the print of a faded page. */
+const FADED_SHARE = 0.5;
 /** A dot has a fleck's shape, so it needs this many times a stroke's strength… */
 const DOT_MARGIN = 4;
 /** …though never more than a full pen's, in percent. */
@@ -36,6 +38,10 @@ export interface Rated extends Blot {
   /** Its strength, as a multiple of the least that artwork has on this paper. */
   clarity: number;
 }
+
+const meanByArea = <T extends Blot>(blots: T[], valueOf: (blot: T) => number) =>
+  sumOf(blots, blot => valueOf(blot) * blot.area) /
+  sumOf(blots, blot => blot.area);
 
 /** The strength of the foxing or fibres that run through the whole paper. */
 function fleckStrength(blots: Blot[], { cols, rows }: Cells) {
@@ -62,7 +68,10 @@ export function raterFor(blots: Blot[], { cells, ruled }: Page) {
   const dotWidth = DOT_BLUR_PX + DOT_SHARE * length * cells.size;
   const faintest = Math.max(
     ruled ? RULED_STRENGTH : PENCIL_STRENGTH,
-    FLECK_MARGIN * fleckStrength(blots, cells),
+    Math.min(
+      FLECK_MARGIN * fleckStrength(blots, cells),
+      FADED_SHARE * meanByArea(blots, blot => blot.strength),
+    ),
   );
   return (blot: Blot): Rated => {
     const { strength, mass, rect } = blot;
@@ -88,6 +97,5 @@ export const presenceOf = ({ merit }: Rated) => Math.min(1, 2 * merit);
 export const crowdMerit = (group: Rated[]) =>
   Math.min(
     sumOf(group, presenceOf) / CROWD,
-    sumOf(group, blot => blot.clarity * blot.area) /
-      sumOf(group, blot => blot.area),
+    meanByArea(group, blot => blot.clarity),
   );

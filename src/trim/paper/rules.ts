@@ -42,6 +42,8 @@ export interface Rule extends Line {
   contrast: number;
   /** How many of its two ends reach the sheet's edge. */
   ends: number;
+  /** The median number of marked cells across it. */
+  width: number;
 }
 
 interface Crossings {
@@ -141,6 +143,27 @@ async function findLines(
   );
 }
 
+function widthOf(
+  line: Line,
+  probes: Crossings[],
+  contrast: Uint8Array,
+  direction: Direction,
+) {
+  const { start, alongStep, acrossStep } = direction;
+  const widths = probes.map(({ along }) => {
+    const middle = line.across + driftAt(direction, line.slope, along);
+    let marked = 0;
+    for (let step = -HALF_WIDTH; step <= HALF_WIDTH; step++) {
+      marked +=
+        contrast[(start + along) * alongStep + (middle + step) * acrossStep] > 0
+          ? 1
+          : 0;
+    }
+    return marked;
+  });
+  return quantile(widths.filter(Boolean), 0.5);
+}
+
 export async function findRules(
   contrast: Uint8Array,
   direction: Direction,
@@ -161,7 +184,8 @@ export async function findRules(
     ).length;
     const inked = INKED_FACTOR * quantile(seen.filter(Boolean), 0.5);
     const bare = seen.filter(own => own > 0 && own <= inked);
-    return { across, slope, ends, contrast: quantile(bare, 0.75) };
+    const width = widthOf({ across, slope }, probes, contrast, direction);
+    return { across, slope, ends, width, contrast: quantile(bare, 0.75) };
   });
   return rules.filter(rule => rule.ends > 0);
 }

@@ -1,6 +1,6 @@
 import type { Pace } from '@/tasks/pace';
 import type { Grid } from '../scan';
-import { highestOf } from '../statistics';
+import { highestOf, quantile } from '../statistics';
 import { inSteps } from '../steps';
 import {
   driftAt,
@@ -15,6 +15,10 @@ import type { Sheet } from './sheet';
 const MIN_RULES = 6;
 /** Ruling is printed pale; a grid darker than this percentage is artwork. */
 const MAX_RULE_CONTRAST = 60;
+/** A pale line wider than this many cells is a line of writing. */
+const MAX_RULE_CELLS = 3;
+/** Even in perspective, a rule is within this slope of the next. Chance is not. */
+const MAX_TURN = 0.015;
 /** A rule varies along its length by up to this factor. Ink on it is darker. */
 const UNEVENNESS = 1.5;
 /** A stroke keeps this share of its contrast from one cell to the next. */
@@ -30,7 +34,17 @@ function isRuling(rules: Rule[]) {
     (rule, index) =>
       index === 0 || rule.across - printed[index - 1].across > HALF_WIDTH,
   );
-  return distinct.length >= MIN_RULES;
+  const turns = distinct
+    .slice(1)
+    .map((rule, before) => Math.abs(rule.slope - distinct[before].slope));
+  return (
+    distinct.length >= MIN_RULES &&
+    quantile(turns, 0.5) <= MAX_TURN &&
+    quantile(
+      rules.map(rule => rule.width),
+      0.5,
+    ) <= MAX_RULE_CELLS
+  );
 }
 
 /** Notes, for each cell along a rule, the most contrast that the rule explains. */
