@@ -40,6 +40,8 @@ export function Defaults() {
           read={readMargin}
           onChange={marginIn => set({ marginIn })}
         />
+      </InchFields>
+      <InchFields>
         <InchField
           label="Default overlap"
           inches={value.defaultOverlapIn}

@@ -18,7 +18,7 @@ const STEPS = [
   ],
   [
     'Lay out the sheets',
-    'Each sheet is labelled by row and column. R1 C1 is the top left, and R1 C2 is to its right. A missing label is a blank sheet that was skipped.',
+    'Each sheet is labelled by row and column. R1\u00a0C1 is the top left, and R1\u00a0C2 is to its right. A missing label is a blank sheet that was skipped.',
   ],
   [
     'Cut',

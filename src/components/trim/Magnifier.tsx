@@ -8,6 +8,7 @@ import { cutPatch, openArtwork, type Artwork } from '@/imaging';
 import { wholeImage, type Project } from '@/store/project';
 import { onPaper, radius, space, themedStyles } from '@/theme';
 import {
+  clamp,
   intersectRects,
   placeRect,
   type PixelRect,
@@ -19,19 +20,23 @@ const SIZE = 132;
 const FRAME = { width: SIZE, height: SIZE };
 const POWER = 4;
 /** Points to a pixel: enough to see a nudge of one. */
-const LEAST_ZOOM = 2;
+const LEAST_ZOOM = 4;
 /** Patches are cut on this grid, three cells wide, so one lasts a short drag. */
 const CELL = 128;
 
-const dispose = (artwork: Artwork) => artwork.dispose();
+const dispose = (artwork: Artwork | null) => artwork?.dispose();
 
 /** The full-resolution pixels around a point, once the image has been decoded. */
-function usePatch({ imageUri, pixelW, pixelH }: Project, around: Point) {
+function usePatch(
+  { imageUri, pixelW, pixelH }: Project,
+  around: Point,
+  wanted: boolean,
+) {
   const { graphics, files } = useApp().services;
   const { value: artwork } = useLoaded(
     useCallback(
-      () => openArtwork(graphics, files, imageUri),
-      [graphics, files, imageUri],
+      async () => (wanted ? openArtwork(graphics, files, imageUri) : null),
+      [graphics, files, imageUri, wanted],
     ),
     dispose,
   );
@@ -60,16 +65,25 @@ interface Props {
   /** In the pixels of the image as shown. Null hides the magnifier. */
   focus: Point | null;
   stageScale: number;
+  /** The preview does for a drag; a nudge is worth decoding the whole image. */
+  everyPixel: boolean;
 }
 
-export function Magnifier({ project, box, preview, focus, stageScale }: Props) {
+export function Magnifier({
+  project,
+  box,
+  preview,
+  focus,
+  stageScale,
+  everyPixel,
+}: Props) {
   const styles = useStyles();
   const { mirrored, pixelW } = project;
   const { x, y } = focus ?? { x: 0, y: 0 };
   const centre = { x: mirrored ? pixelW - x : x, y };
-  const patch = usePatch(project, centre);
+  const patch = usePatch(project, centre, everyPixel);
 
-  const zoom = Math.max(LEAST_ZOOM, Math.min(stageScale * POWER, SIZE / 4));
+  const zoom = clamp(stageScale * POWER, patch ? LEAST_ZOOM : 0, SIZE / 4);
   const place = (rect: PixelRect) =>
     placeRect(rect, zoom, {
       x: SIZE / 2 - centre.x * zoom,
@@ -96,7 +110,7 @@ export function Magnifier({ project, box, preview, focus, stageScale }: Props) {
               box={place(box)}
               pixels={patch?.pixels ?? preview}
               pixelsAt={patch ? place(patch.area) : undefined}
-              crisp
+              crisp={!!patch}
             />
           </Group>
         )}

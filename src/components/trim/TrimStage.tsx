@@ -120,6 +120,7 @@ export function TrimStage({
           preview={preview}
           focus={trimming.focus}
           stageScale={scale}
+          everyPixel={trimming.nudged}
         />
       </View>
     </GestureDetector>

@@ -30,6 +30,7 @@ export function useTrimDraft() {
   const { mirrored, pixelW } = project;
   const [draft, setDraft] = useState(() => startDraft(project, analysis));
   const [focus, setFocus] = useState<Focus | null>(null);
+  const [nudged, setNudged] = useState(false);
   const [magnifying, setMagnifying] = useState(false);
 
   const asShown = (rect: PixelRect) =>
@@ -69,8 +70,9 @@ export function useTrimDraft() {
   }
 
   function nudge(sides: Side[], pixels: number) {
-    const nudged = { ...box, x: box.x + pixels, y: box.y + pixels };
-    moveSides(sides, { ...pointOn(nudged, sides, focus), held: false });
+    setNudged(true);
+    const shifted = { ...box, x: box.x + pixels, y: box.y + pixels };
+    moveSides(sides, { ...pointOn(shifted, sides, focus), held: false });
   }
 
   return {
@@ -85,6 +87,7 @@ export function useTrimDraft() {
     focus: magnifying ? focus : null,
     moveSides,
     nudge,
+    nudged,
     letGo: () => setFocus(last => last && { ...last, held: false }),
   };
 }

@@ -12,10 +12,10 @@ import { onScreen, posterArea, type Viewport } from './viewport';
 
 const LABEL_HEIGHT = 18;
 const LABEL_INSET = 4;
-/** Sheets closer together than this share a label, so that none overlap. */
-const LABEL_PITCH = 64;
-/** Room for a second line under a label. */
-const NOTE_PITCH = 56;
+/** What a label needs, with the note under it, to stay clear of the next. */
+const LABEL_ROOM = { x: 56, y: 44 };
+/** Sheets with less room than that get a label about this often. */
+const SPARSE_PITCH = 120;
 
 export interface Guides {
   axes: SheetAxes;
@@ -102,9 +102,10 @@ function drawSeams(pen: Pen, axis: SheetAxis, sheets: number, scale: number) {
   };
   // Both sheets' edges are drawn once there is room to tell them apart.
   const edges = overlapIn * scale > 3 ? [0, overlapIn] : [overlapIn / 2];
-  edges.forEach(edgeIn => layer(onPaper.halo, edgeIn, 0, 2));
+  const weight = Math.min(1, (stepIn * scale) / LABEL_ROOM.y);
+  edges.forEach(edgeIn => layer(onPaper.halo, edgeIn, 0, 2 * weight));
   layer(onPaper.overlap, 0, overlapIn, 0);
-  edges.forEach(edgeIn => layer(onPaper.outline, edgeIn, 0, 1));
+  edges.forEach(edgeIn => layer(onPaper.outline, edgeIn, 0, weight));
 }
 
 function drawPill(pen: Pen, font: SkFont, text: string, x: number, y: number) {
@@ -130,23 +131,24 @@ function drawLabels(
   const pitchY = axes.down.stepIn * view.scale;
   const inset = (index: number) =>
     LABEL_INSET + (index ? axes.across.overlapIn * view.scale : 0);
-  const every = (pitch: number) =>
-    pitch >= NOTE_PITCH ? 1 : Math.ceil((1.5 * LABEL_PITCH) / pitch);
+  const every = (pitch: number, room: number) =>
+    pitch >= room ? 1 : Math.ceil(SPARSE_PITCH / pitch);
 
-  for (let row = 0; row < rows; row += every(pitchY)) {
-    for (let col = 0; col < cols; col += every(pitchX)) {
+  for (let row = 0; row < rows; row += every(pitchY, LABEL_ROOM.y)) {
+    for (let col = 0; col < cols; col += every(pitchX, LABEL_ROOM.x)) {
       const x = view.x + col * pitchX + inset(col);
       const y = view.y + row * pitchY + inset(row);
       if (
-        x > -LABEL_PITCH &&
+        x > -LABEL_ROOM.x &&
         x < frame.width &&
-        y > -LABEL_PITCH &&
+        y > -LABEL_ROOM.y &&
         y < frame.height
       ) {
         drawPill(pen, font, tileLabel({ row, col }), x, y);
         if (
           skipped[row * cols + col] &&
-          Math.min(pitchX, pitchY) >= NOTE_PITCH
+          pitchX >= LABEL_ROOM.x &&
+          pitchY >= LABEL_ROOM.y
         ) {
           drawPill(pen, font, 'Skipped', x, y + LABEL_HEIGHT + 2);
         }
