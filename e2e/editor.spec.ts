@@ -22,6 +22,22 @@ test('typing 250 never leaves 25 applied, and blocks the export', async ({
   await expect(app.page.getByRole('dialog')).toBeHidden();
 });
 
+test('a size stays when an invalid one is typed over it, or after erasing it', async ({
+  app,
+}) => {
+  await app.type('Width', '30');
+  await app.type('Width', '0.5');
+  await expect(app.text(SIZE_RULE)).toBeVisible();
+  await expect(app.field('Height')).toHaveValue('20.00');
+
+  await app.type('Width', '45');
+  for (const key of ['Backspace', 'Backspace', '2', '5', '0']) {
+    await app.page.keyboard.press(key);
+  }
+  await expect(app.text(SIZE_RULE)).toBeVisible();
+  await expect(app.field('Height')).toHaveValue('30.00');
+});
+
 test('Export uses the value just typed, then reminds about 100%', async ({
   app,
 }) => {

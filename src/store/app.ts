@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Services } from '@/services/types';
-import { createPace, type Pace } from '@/tasks/pace';
+import { createPace } from '@/tasks/pace';
 import { paperForRegion } from '@/tiling/paper';
 import { decodeAnalysis } from '@/trim';
 import { NO_SPACE, writing } from '@/UserError';
@@ -11,6 +11,7 @@ import { createImporter } from './importer';
 import { createLibrary } from './library';
 import { createNotices } from './notices';
 import type { Project } from './project';
+import { settle } from './revise';
 import { createSaved, NewerFormat } from './saved';
 import { scanImage } from './scan';
 import { settingsFormat } from './settings';
@@ -74,18 +75,23 @@ export function createApp(services: Services) {
       : null;
   }
 
-  const rescan = (project: Project, pace: Pace) =>
+  const rescan = (project: Project) =>
     library.changeFolder(project.id, async flag => {
       await writing(flag());
-      const { analysis, image } = await scanImage(services, project, pace);
-      library.patch(project.id, image);
+      const { analysis, image } = await scanImage(
+        services,
+        project,
+        createPace(),
+      );
+      library.edit(project.id, current =>
+        settle({ ...current, ...image }, analysis),
+      );
       return analysis;
     });
 
-  async function openEditor(id: string, pace = createPace()) {
+  async function openEditor(id: string) {
     const project = await library.requireImage(id);
-    const analysis =
-      (await storedAnalysis(project)) ?? (await rescan(project, pace));
+    const analysis = (await storedAnalysis(project)) ?? (await rescan(project));
     return createEditor({ library, exporter, notices }, project, analysis);
   }
 

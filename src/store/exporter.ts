@@ -12,6 +12,9 @@ import type { Project } from './project';
 import { pdfFileName } from './projectName';
 import { layoutOf, printsTheSame } from './revise';
 
+export const ALL_BLANK =
+  'Every sheet is blank. Turn off Skip blank sheets to print them anyway.';
+
 const MANY_PAGES = 200;
 /** Time to see the 100% reminder before the print dialog covers it. */
 const REMINDER_MS = 600;
@@ -66,6 +69,9 @@ export function createExporter(services: Services, library: Library) {
 
     const { name, cutMarks } = project;
     const layout = layoutOf(project, analysis);
+    if (!layout.pages.length) {
+      throw new UserError(ALL_BLANK);
+    }
     const artwork = await openArtwork(graphics, files, project.imageUri);
     await writePdf(
       graphics,

@@ -8,6 +8,9 @@ import { isValidName, NAME_RULE, nameForCopy, tidyName } from './projectName';
 import { printsTheSame } from './revise';
 import { createSaved } from './saved';
 
+/** Keeps the list under 2 MB, the most that Android reads back from one key. */
+const MAX_PROJECTS = 1500;
+
 const IMAGE_MISSING =
   'This project’s image is no longer on this device. Import it again to print it.';
 
@@ -62,8 +65,14 @@ export function createLibrary({ keyValue, files }: Services, notices: Notices) {
     }
   }
 
-  const add = (project: Project) =>
-    saved.commit(projects => [project, ...projects]);
+  async function add(project: Project) {
+    if (saved.get().length >= MAX_PROJECTS) {
+      throw new UserError(
+        `Trimspan holds ${MAX_PROJECTS} projects at most. Delete one to make room.`,
+      );
+    }
+    await saved.commit(projects => [project, ...projects]);
+  }
 
   async function requireImage(id: string) {
     const project = find(id);

@@ -8,7 +8,7 @@ import {
   MAX_OVERLAP_IN,
   MAX_SIZE_IN,
 } from '@/tiling/size';
-import { TRIM_MODES } from '@/trim';
+import { MAX_SENSITIVITY, TRIM_MODES } from '@/trim';
 import { isValidName } from './projectName';
 import type { Format } from './saved';
 
@@ -44,7 +44,7 @@ const fields = v.object({
   trimEnabled: v.boolean(),
   trimSettings: v.object({
     mode: v.picklist(TRIM_MODES),
-    sensitivity: between(0, 100),
+    sensitivity: between(0, MAX_SENSITIVITY),
     kept: v.array(pixelRect),
     dropped: v.array(pixelRect),
   }),
@@ -88,6 +88,16 @@ const isProject = (record: unknown): record is Project =>
   v.is(fields, record) &&
   (!record.trimRect || containsRect(wholeImage(record), record.trimRect));
 
+const savedJson = new WeakMap<Project, string>();
+
+/** Records never change in place, so a save serialises only the edited one. */
+function jsonOf(project: Project) {
+  if (!savedJson.has(project)) {
+    savedJson.set(project, JSON.stringify(project));
+  }
+  return savedJson.get(project);
+}
+
 export const projectsFormat: Format<Project[]> = {
   key: 'projects',
   initial: [],
@@ -96,5 +106,5 @@ export const projectsFormat: Format<Project[]> = {
     const byId = new Map(records.filter(isProject).map(p => [p.id, p]));
     return { value: [...byId.values()], damaged: byId.size < records.length };
   },
-  toJson: JSON.stringify,
+  toJson: projects => `[${projects.map(jsonOf).join()}]`,
 };

@@ -1,6 +1,6 @@
 import { makePreviews, openArtwork, readRows, type Artwork } from '@/imaging';
 import type { FileData, Services } from '@/services/types';
-import type { Pace } from '@/tasks/pace';
+import { stageOf, type Pace } from '@/tasks/pace';
 import { analyseImage, encodeAnalysis, type PixelSource } from '@/trim';
 import { writing } from '@/UserError';
 import { analysisFile, projectFile, workFile } from './folders';
@@ -8,11 +8,6 @@ import type { Project } from './project';
 
 /** The share of a scan's progress that the analysis takes; previews take the rest. */
 const ANALYSIS_SHARE = 0.7;
-
-const part =
-  (pace: Pace, from: number, to: number): Pace =>
-  fraction =>
-    pace(fraction === undefined ? undefined : from + fraction * (to - from));
 
 export const pixelsOf = (artwork: Artwork, lossy: boolean): PixelSource => ({
   width: artwork.width,
@@ -38,12 +33,12 @@ export async function scanImage(
   try {
     const analysis = await analyseImage(
       pixelsOf(artwork, imageMime === 'image/jpeg'),
-      part(pace, 0, ANALYSIS_SHARE),
+      stageOf(pace, 0, ANALYSIS_SHARE),
     );
     const { extension, preview, thumbnail } = await makePreviews(
       graphics,
       artwork,
-      part(pace, ANALYSIS_SHARE, 1),
+      stageOf(pace, ANALYSIS_SHARE, 1),
     );
     await store(analysisFile(id), encodeAnalysis(analysis));
     const image = {

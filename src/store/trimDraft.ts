@@ -32,12 +32,16 @@ export interface TrimDraft {
 
 /** Finds the box again, in place of any that was set by hand. */
 export function refind(
-  draft: Omit<TrimDraft, 'box'>,
+  draft: TrimDraft,
   change: Partial<TrimSettings>,
 ): TrimDraft {
   const settings = { ...draft.settings, ...change };
   const box = draft.find(settings).box ?? draft.image;
-  return { ...draft, settings, box };
+  return {
+    ...draft,
+    settings,
+    box: sameRect(box, draft.box) ? draft.box : box,
+  };
 }
 
 export function startDraft(project: Project, analysis: Analysis): TrimDraft {
@@ -45,11 +49,10 @@ export function startDraft(project: Project, analysis: Analysis): TrimDraft {
     find: (settings: TrimSettings) => findTrim(analysis, settings),
     image: wholeImage(project),
     settings: project.trimSettings,
+    box: project.trimRect ?? wholeImage(project),
     keepScale: project.keepScale,
   };
-  return project.trimRect
-    ? { ...draft, box: project.trimRect }
-    : refind(draft, {});
+  return project.trimRect ? draft : refind(draft, {});
 }
 
 /** The marks worth pointing out, given where the box is now. */

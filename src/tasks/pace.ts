@@ -33,3 +33,12 @@ export function createPace({ signal, onProgress }: PaceOptions = {}): Pace {
     }
   };
 }
+
+/** The pace of a stage that fills `from` to `to` of the progress bar. */
+export function stageOf(pace: Pace, from: number, to: number): Pace {
+  let reached = 0;
+  return (fraction = reached) => {
+    reached = fraction;
+    return pace(from + (to - from) * fraction);
+  };
+}

@@ -1,11 +1,10 @@
-import type { Pace } from '@/tasks/pace';
+import { stageOf, type Pace } from '@/tasks/pace';
 import { findAutoMarks } from './autoMarks';
 import { findExactMarks } from './exactMarks';
 import { compactInkMap } from './inkMap';
 import { uniteAll } from './rects';
 import { scanPixels } from './scan';
 import { shortlist } from './shortlist';
-import { stageOf } from './steps';
 import type { Analysis, PixelSource } from './types';
 
 const NO_INK = { x: 0, y: 0, w: 0, h: 0 };

@@ -1,5 +1,10 @@
-import { containsRect, sameRect, type PixelRect } from '@/tiling/rect';
-import { growRect, intersectRects, longSide, uniteAll } from './rects';
+import {
+  intersectRects,
+  containsRect,
+  sameRect,
+  type PixelRect,
+} from '@/tiling/rect';
+import { growRect, longSide, uniteAll } from './rects';
 import { findStrays } from './strays';
 import type { Analysis, Mark, TrimFinding, TrimSettings } from './types';
 

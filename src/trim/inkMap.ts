@@ -1,6 +1,5 @@
 import type { Pace } from '@/tasks/pace';
-import type { PixelRect } from '@/tiling/rect';
-import { intersectRects } from './rects';
+import { intersectRects, type PixelRect } from '@/tiling/rect';
 import { inSteps } from './steps';
 
 /**

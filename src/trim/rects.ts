@@ -8,14 +8,6 @@ export const uniteAll = (items: { rect: PixelRect }[]): PixelRect | null =>
 export const largestFirst = <T extends { rect: PixelRect }>(items: T[]) =>
   [...items].sort((a, b) => b.rect.w + b.rect.h - a.rect.w - a.rect.h);
 
-export function intersectRects(a: PixelRect, b: PixelRect): PixelRect | null {
-  const x = Math.max(a.x, b.x);
-  const y = Math.max(a.y, b.y);
-  const w = Math.min(a.x + a.w, b.x + b.w) - x;
-  const h = Math.min(a.y + a.h, b.y + b.h) - y;
-  return w > 0 && h > 0 ? { x, y, w, h } : null;
-}
-
 export const growRect = (rect: PixelRect, by: number): PixelRect => ({
   x: rect.x - by,
   y: rect.y - by,

@@ -17,15 +17,6 @@ export async function inSteps(
   }
 }
 
-/** The pace of a stage that fills `from` to `to` of the progress bar. */
-export function stageOf(pace: Pace, from: number, to: number): Pace {
-  let reached = 0;
-  return (fraction = reached) => {
-    reached = fraction;
-    return pace(from + (to - from) * fraction);
-  };
-}
-
 export async function mapInSteps<From, To>(
   items: From[],
   pace: Pace,

@@ -56,6 +56,7 @@ test.each([
   ['cancelled', async () => 'cancelled', 0, 'ready'],
   ['failed', () => Promise.reject(new Error('offline')), 0, 'failed'],
 ])('a print job that is %s', async (_, dialog, printCount, phase) => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
   tablet.services.print.mockImplementation(dialog);
   await editor.output('print');
   expect(tablet.services.print.mock.calls).toMatchObject([

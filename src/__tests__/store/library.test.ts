@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   diskFull,
   failing,
@@ -62,6 +63,36 @@ test('a duplicate has its own files, and no status, PDF or print count', async (
     lastPdfUri: null,
     printCount: 0,
   });
+  expect([...tablet.files.keys()].sort()).toEqual(
+    filesNamedBy(tablet.stored()),
+  );
+});
+
+test('a full library refuses another project, and keeps none of its files', async () => {
+  const [first] = tablet.stored();
+  const data = [
+    first,
+    ...Array.from({ length: 1499 }, () => ({ ...first, id: randomUUID() })),
+  ];
+  tablet.values.set('projects', JSON.stringify({ version: 1, data }));
+  const full = await tablet.restart();
+  await expect(full.app.library.duplicate(id)).rejects.toThrow(
+    '1500 projects at most',
+  );
+  expect(full.files).toEqual(tablet.files);
+  expect(full.values.get('projects').length).toBeLessThan(1.7e6);
+});
+
+test('deleting a project while it is scanned again leaves none of its files', async () => {
+  tablet.files.delete(editor.project().previewUri);
+  let deleting;
+  tablet.intercept = call => {
+    deleting ??= call === 'uri' ? tablet.app.deleteProject(id) : undefined;
+  };
+  await tablet.app.openEditor(id);
+  await deleting;
+  await tablet.app.flush();
+  expect(names(tablet.stored())).toEqual(['Fern']);
   expect([...tablet.files.keys()].sort()).toEqual(
     filesNamedBy(tablet.stored()),
   );

@@ -26,6 +26,9 @@ interface Typing {
   error?: string;
   /** The value in use while this text shows. */
   inches: number;
+  /** The last key was Backspace. */
+  erasing: boolean;
+  /** The state from before this entry. */
   start: { inches: number; restore: () => void };
 }
 
@@ -55,22 +58,28 @@ export function InchField({
   const error = typing?.error;
   useEffect(() => onError?.(label, error), [onError, label, error]);
 
+  const shown =
+    typing?.text ?? inches.toFixed(decimals).replace(/(\.\d\d)0$/, '$1');
+
   function type(text: string) {
-    const unchanged = !typing || typing.inches === typing.start.inches;
-    const start = unchanged ? { inches, restore: checkpoint() } : typing.start;
+    // Typing on, or erasing on, continues an entry. Anything else begins the next.
+    const continues = typing && (text.startsWith(shown) || typing.erasing);
+    const hasApplied = continues && typing.inches !== typing.start.inches;
+    const start = hasApplied ? typing.start : { inches, restore: checkpoint() };
+    const entry = { text, start, erasing: text === shown.slice(0, -1) };
+
     const reading = read(text);
     if ('inches' in reading) {
-      setTyping({ text, start, inches: reading.inches });
+      setTyping({ ...entry, inches: reading.inches });
       onChange(reading.inches);
       return;
     }
     setTyping({
-      text,
-      start,
+      ...entry,
       inches: start.inches,
       error: JUST_BEGUN.test(text) ? undefined : reading.error,
     });
-    if (!unchanged) {
+    if (hasApplied) {
       start.restore();
     }
   }
@@ -82,9 +91,7 @@ export function InchField({
         unit="in"
         hint={millimetres(inches)}
         inputMode="decimal"
-        value={
-          typing?.text ?? inches.toFixed(decimals).replace(/(\.\d\d)0$/, '$1')
-        }
+        value={shown}
         error={error}
         onChangeText={type}
         onBlur={() => setTyping(last => (last?.error ? last : null))}

@@ -1,4 +1,5 @@
 import {
+  Keyboard,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -12,7 +13,7 @@ interface Props extends PressableProps {
 }
 
 /** The base of every control: big enough for a finger, and visibly pressed. */
-export function Touchable({ style, ...props }: Props) {
+export function Touchable({ style, onPress, ...props }: Props) {
   return (
     <Pressable
       role="button"
@@ -22,6 +23,11 @@ export function Touchable({ style, ...props }: Props) {
         pressed && styles.pressed,
         props.disabled && styles.disabled,
       ]}
+      onPress={event => {
+        // Moving on to another control ends the typing.
+        Keyboard.dismiss();
+        onPress?.(event);
+      }}
       {...props}
     />
   );

@@ -1,10 +1,9 @@
-import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { Printer, Share } from '@/components/common/icons';
 import { Hint, Text } from '@/components/common/Text';
 import { useApp, useEditor } from '@/contexts/AppContext';
-import type { ExportRequest } from '@/store/exporter';
+import { ALL_BLANK } from '@/store/exporter';
 import type { Layout } from '@/tiling/layout';
 import { readout } from '@/tiling/wording';
 
@@ -20,9 +19,7 @@ export function Readout({ layout }: { layout: Layout }) {
           {layout.paper.label} paper, {layout.orientation}
         </Hint>
       ) : (
-        <Hint color="warning">
-          Every sheet is blank. Turn off Skip blank sheets to print them anyway.
-        </Hint>
+        <Hint color="warning">{ALL_BLANK}</Hint>
       )}
       {failing && (
         <Hint color="danger">
@@ -34,21 +31,22 @@ export function Readout({ layout }: { layout: Layout }) {
 }
 
 export function OutputButtons({ disabled }: { disabled: boolean }) {
-  const editor = useEditor();
-  const output = (purpose: ExportRequest['purpose']) => () => {
-    Keyboard.dismiss();
-    void editor.output(purpose);
-  };
+  const { output } = useEditor();
   return (
     <ButtonRow
       buttons={[
-        { label: 'Print', icon: Printer, disabled, onPress: output('print') },
+        {
+          label: 'Print',
+          icon: Printer,
+          disabled,
+          onPress: () => output('print'),
+        },
         {
           label: 'Export PDF',
           icon: Share,
           kind: 'primary',
           disabled,
-          onPress: output('share'),
+          onPress: () => output('share'),
         },
       ]}
     />

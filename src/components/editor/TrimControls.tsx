@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Announced } from '@/components/common/Announced';
 import { Button } from '@/components/common/Button';
 import { Crop } from '@/components/common/icons';
@@ -61,10 +61,7 @@ export function TrimControls() {
         <Button
           label="Adjust"
           icon={Crop}
-          onPress={() => {
-            Keyboard.dismiss();
-            navigation.navigate('Trim');
-          }}
+          onPress={() => navigation.navigate('Trim')}
         />
       </View>
       <KeepScale project={project} onChange={editor.setKeepScale} />

@@ -5,7 +5,7 @@ import { Section } from '@/components/common/Section';
 import { Hint } from '@/components/common/Text';
 import { refind } from '@/store/trimDraft';
 import { TOUCH, useTheme } from '@/theme';
-import { TRIM_MODES } from '@/trim';
+import { MAX_SENSITIVITY, TRIM_MODES } from '@/trim';
 import type { Trimming } from './useTrimDraft';
 
 const MODE_HELP = {
@@ -38,12 +38,16 @@ export function DetectionControls({
               aria-label="Sensitivity"
               aria-valuenow={settings.sensitivity}
               minimumValue={0}
-              maximumValue={100}
+              maximumValue={MAX_SENSITIVITY}
               step={1}
               tapToSeek
               value={settings.sensitivity}
               onValueChange={sensitivity =>
-                setDraft(last => refind(last, { sensitivity }))
+                setDraft(last =>
+                  sensitivity === last.settings.sensitivity
+                    ? last
+                    : refind(last, { sensitivity }),
+                )
               }
               minimumTrackTintColor={colors.accent}
               maximumTrackTintColor={colors.outline}

@@ -1,4 +1,3 @@
-import { Canvas, Group } from '@shopify/react-native-skia';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -6,17 +5,15 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { Frame } from '@/hooks/useMeasured';
 import { usePreview } from '@/hooks/usePreview';
 import { bringBack, leaveOut } from '@/store/trimDraft';
-import { onPaper, space } from '@/theme';
+import { onPaper } from '@/theme';
 import { pointOn, type Side } from '@/tiling/edges';
-import { placeRect, type PixelRect, type Point } from '@/tiling/rect';
+import type { PixelRect, Point } from '@/tiling/rect';
 import { Handles, sidesAt } from './Handles';
 import { Magnifier } from './Magnifier';
 import { MarkRings } from './MarkRings';
-import { mirrorAcross, TrimScene } from './TrimScene';
+import { fitImage, TrimCanvas } from './TrimCanvas';
 import type { Trimming } from './useTrimDraft';
 
-/** Room for a finger on a handle at the image's edge. */
-const PADDING = space.huge;
 const SNAP_POINTS = 8;
 
 export function TrimStage({
@@ -30,16 +27,7 @@ export function TrimStage({
   const { image } = draft;
   const preview = usePreview(project.previewUri);
 
-  const room = (length: number) => Math.max(1, length - 2 * PADDING);
-  const scale = Math.min(
-    room(frame.width) / image.w,
-    room(frame.height) / image.h,
-  );
-  const origin = {
-    x: (frame.width - image.w * scale) / 2,
-    y: (frame.height - image.h * scale) / 2,
-  };
-  const place = (rect: PixelRect) => placeRect(rect, scale, origin);
+  const { scale, origin, place } = fitImage(image, frame);
   const toScreen = (rect: PixelRect) => place(asShown(rect));
   const toPixels = (x: number, y: number) => ({
     x: (x - origin.x) / scale,
@@ -88,17 +76,13 @@ export function TrimStage({
   return (
     <GestureDetector gesture={pan}>
       <View collapsable={false} style={frame}>
-        <View accessible role="img" aria-label="Trim preview">
-          <Canvas colorSpace="srgb" style={frame}>
-            <Group transform={mirrorAcross(frame.width, project.mirrored)}>
-              <TrimScene
-                image={place(image)}
-                box={place(draft.box)}
-                pixels={preview}
-              />
-            </Group>
-          </Canvas>
-        </View>
+        <TrimCanvas
+          image={image}
+          box={draft.box}
+          preview={preview}
+          mirrored={project.mirrored}
+          frame={frame}
+        />
         <Handles box={place(box)} onNudge={trimming.nudge} />
         <MarkRings
           marks={marks.leftOut}

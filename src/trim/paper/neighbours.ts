@@ -1,5 +1,6 @@
+import { intersectRects } from '@/tiling/rect';
 import type { Pace } from '@/tasks/pace';
-import { growRect, intersectRects } from '../rects';
+import { growRect } from '../rects';
 import { joinSets, paintRegion, rootOf, type Region } from '../regions';
 import type { Grid } from '../scan';
 import { inSteps } from '../steps';

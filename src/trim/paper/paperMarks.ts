@@ -1,6 +1,11 @@
 import type { Pace } from '@/tasks/pace';
-import { clamp, uniteRects, type PixelRect } from '@/tiling/rect';
-import { growRect, intersectRects, scaleRect } from '../rects';
+import {
+  intersectRects,
+  clamp,
+  uniteRects,
+  type PixelRect,
+} from '@/tiling/rect';
+import { growRect, scaleRect } from '../rects';
 import type { Scan } from '../scan';
 import { highestOf } from '../statistics';
 import { inSteps, mapInSteps } from '../steps';

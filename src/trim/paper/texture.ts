@@ -1,6 +1,6 @@
 import type { Pace } from '@/tasks/pace';
-import type { PixelRect } from '@/tiling/rect';
-import { growRect, intersectRects, scaleRect } from '../rects';
+import { intersectRects, type PixelRect } from '@/tiling/rect';
+import { growRect, scaleRect } from '../rects';
 import { sampleCells } from '../regions';
 import { INK_TONE, type Cells } from '../scan';
 import { inSteps } from '../steps';
