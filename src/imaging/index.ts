@@ -1,3 +1,3 @@
 export { cutPatch, openArtwork, readRows, type Artwork } from './artwork';
-export { IMAGE_MIMES, inspectImage, type ImageMime } from './inspect';
+export { IMAGE_MIMES, inspectImage } from './inspect';
 export { loadPreview, makePreviews } from './previews';

@@ -1,2 +1,2 @@
-export { writePdf, type PdfJob } from './document';
+export { writePdf } from './document';
 export { footerFitsMargin } from './footer';

@@ -1,4 +1,4 @@
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 export const NAME_RULE = `Enter a name of 1 to ${MAX_NAME_LENGTH} characters.`;
 
 /** Under the 255 bytes that file systems allow, at four bytes a character. */

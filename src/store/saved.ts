@@ -4,7 +4,7 @@ import type { KeyValueStore } from '@/services/types';
 import { createQueue } from '@/tasks/queue';
 import { writing } from '@/UserError';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 const AUTOSAVE_MS = 500;
 const RETRY_MS = 5000;
 

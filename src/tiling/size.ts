@@ -37,7 +37,7 @@ export function sideOf(size: Size, axis: LockAxis) {
 }
 
 /** The locked side as given, and the other in proportion. */
-export const proportionalSize = (
+const proportionalSize = (
   { lockAxis, lockValueIn }: Lock,
   { w, h }: Pixels,
 ): Size =>

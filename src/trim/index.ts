@@ -2,7 +2,7 @@ export { analyseImage } from './analyse';
 export { decodeAnalysis, encodeAnalysis } from './codec';
 export { findTrim } from './findTrim';
 export { inkEdges } from './inkEdges';
-export { hasInk, type InkMap } from './inkMap';
+export { hasInk } from './inkMap';
 export {
   DEFAULT_SENSITIVITY,
   MAX_SENSITIVITY,
@@ -10,6 +10,5 @@ export {
   type Analysis,
   type PixelSource,
   type TrimFinding,
-  type TrimMode,
   type TrimSettings,
 } from './types';

@@ -203,7 +203,7 @@ async function pictureOf(image, lossy) {
   return { width: info.width, height: info.height, lossy, rgba: data };
 }
 
-export const imageOf = ({ width, height, rgba }) =>
+const imageOf = ({ width, height, rgba }) =>
   sharp(rgba, { raw: { width, height, channels: 4 } });
 
 /** The scene with `grain` tones of noise either way, as a JPEG unless `quality` is null. */

@@ -6,7 +6,7 @@ import { Text } from './Text';
 
 interface Props {
   title: string;
-  /** A way back. A screen without one is a tab, and has a larger title. */
+  /** A way back. A screen without one has a larger title. */
   leading?: ReactNode;
   children?: ReactNode;
 }
@@ -20,7 +20,7 @@ export function Header({ title, leading, children }: Props) {
         <Text
           role="heading"
           variant={leading ? 'title' : 'display'}
-          numberOfLines={1}
+          numberOfLines={leading ? 1 : undefined}
           style={[styles.title, !leading && styles.indented]}
         >
           {title}

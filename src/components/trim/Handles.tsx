@@ -12,6 +12,8 @@ const HANDLES: Side[][] = [
   ['bottom', 'right'],
 ];
 const REACH = 28;
+/** Grips sit just outside the box, so that they hide none of its ink. */
+const OUTWARDS = { x: -7, y: -7, w: 14, h: 14 };
 
 /** The sides that a touch takes hold of: two at a corner, one along an edge. */
 export function sidesAt(touch: Point, box: PixelRect): Side[] {
@@ -37,6 +39,7 @@ interface Props {
 export function Handles({ box, onNudge }: Props) {
   return HANDLES.map(sides => {
     const at = pointOn(box, sides);
+    const out = pointOn(OUTWARDS, sides);
     const shape = sides.length > 1 ? 'corner' : axisOf(sides[0]);
     const name = `${capitalised(sides.join(' '))} ${sides.length > 1 ? 'corner' : 'edge'}`;
     return (
@@ -54,7 +57,9 @@ export function Handles({ box, onNudge }: Props) {
           { left: at.x - TOUCH / 2, top: at.y - TOUCH / 2 },
         ]}
       >
-        <View style={[styles.grip, styles[shape]]} />
+        <View
+          style={[styles.grip, styles[shape], { left: out.x, top: out.y }]}
+        />
       </View>
     );
   });

@@ -17,7 +17,7 @@ export interface TonedCells extends Cells {
   gain: number;
 }
 
-export const channelsOf = (colour: number) => [
+const channelsOf = (colour: number) => [
   colour & 255,
   (colour >> 8) & 255,
   (colour >> 16) & 255,
