@@ -6,8 +6,20 @@ const MAX_LANES = 4;
 
 export const lanesFor = (cores: number) => Math.min(cores, MAX_LANES);
 
-export const fetchBytes = async (uri: string) =>
-  new Uint8Array(await (await fetch(uri)).arrayBuffer());
+/** A browser holds its thread while it hands over a whole large file. */
+const SLICE_BYTES = 4e6;
+
+export async function fetchBytes(uri: string) {
+  const blob = await (await fetch(uri)).blob();
+  const bytes = new Uint8Array(blob.size);
+  for (let at = 0; at < blob.size; at += SLICE_BYTES) {
+    bytes.set(
+      new Uint8Array(await blob.slice(at, at + SLICE_BYTES).arrayBuffer()),
+      at,
+    );
+  }
+  return bytes;
+}
 
 interface Host
   extends Pick<Encoder, 'lanes' | 'encode'>, Pick<Graphics, 'readFont'> {

@@ -1,5 +1,6 @@
-import { useMemo, useRef } from 'react';
+import { useRef } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Workspace } from '@/components/common/Workspace';
 import type { CanvasControls } from '@/components/editor/canvas/PosterCanvas';
 import { EditorHeader } from '@/components/editor/EditorHeader';
@@ -9,16 +10,10 @@ import { OutputButtons, Readout } from '@/components/editor/Output';
 import { SheetControls } from '@/components/editor/SheetControls';
 import { SizeControls } from '@/components/editor/SizeControls';
 import { TrimControls } from '@/components/editor/TrimControls';
-import { useEditor, useProject } from '@/contexts/AppContext';
-import { layoutOf } from '@/store/revise';
+import { useApp, useEditor } from '@/contexts/AppContext';
 
 export function EditorScreen() {
-  const { analysis } = useEditor();
-  const project = useProject();
-  const layout = useMemo(
-    () => layoutOf(project, analysis),
-    [project, analysis],
-  );
+  const layout = useStore(useApp().library.store, useEditor().layout);
   const canvas = useRef<CanvasControls>(null);
 
   return (

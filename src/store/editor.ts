@@ -6,7 +6,14 @@ import type { Exporter, ExportRequest } from './exporter';
 import type { Library } from './library';
 import type { Notices } from './notices';
 import { cropOf, type Project } from './project';
-import { resizing, settle, sizeOf, withoutDust } from './revise';
+import {
+  layoutOf,
+  printsTheSame,
+  resizing,
+  settle,
+  sizeOf,
+  withoutDust,
+} from './revise';
 import { startDraft, trimChange, type TrimDraft } from './trimDraft';
 
 const placementOf = (project: Project) => ({
@@ -58,6 +65,17 @@ export function createEditor(
   }));
   const project = () => library.find(id) ?? opened;
 
+  let laidOut = { project: opened, layout: layoutOf(opened, analysis) };
+
+  /** The same object until the output changes, so that a status redraws nothing. */
+  function layout() {
+    const current = project();
+    if (!printsTheSame(laidOut.project, current)) {
+      laidOut = { project: current, layout: layoutOf(current, analysis) };
+    }
+    return laidOut.layout;
+  }
+
   const edit = (change: Partial<Project>) =>
     library.edit(id, before => settle({ ...before, ...change }, analysis));
 
@@ -73,6 +91,7 @@ export function createEditor(
     store,
     analysis,
     project,
+    layout,
     applyTrim,
     setOptions: (options: Partial<Options>) => edit(options),
     setSize: (lock: Lock) => reshape(resizing(lock, cropOf(project()))),

@@ -88,16 +88,6 @@ const isProject = (record: unknown): record is Project =>
   v.is(fields, record) &&
   (!record.trimRect || containsRect(wholeImage(record), record.trimRect));
 
-const savedJson = new WeakMap<Project, string>();
-
-/** Records never change in place, so a save serialises only the edited one. */
-function jsonOf(project: Project) {
-  if (!savedJson.has(project)) {
-    savedJson.set(project, JSON.stringify(project));
-  }
-  return savedJson.get(project);
-}
-
 export const projectsFormat: Format<Project[]> = {
   key: 'projects',
   initial: [],
@@ -106,5 +96,5 @@ export const projectsFormat: Format<Project[]> = {
     const byId = new Map(records.filter(isProject).map(p => [p.id, p]));
     return { value: [...byId.values()], damaged: byId.size < records.length };
   },
-  toJson: projects => `[${projects.map(jsonOf).join()}]`,
+  toJson: JSON.stringify,
 };

@@ -141,6 +141,8 @@ test('after any edits the record is valid and agrees with its layout', () => {
     controls[name](value);
     const project = editor.project();
     const { artwork, pages, orientation } = layoutOf(project, editor.analysis);
+    expect(editor.layout()).toMatchObject({ artwork, orientation });
+    expect(editor.layout().pages).toHaveLength(pages.length);
     const { w, h } = cropOf(project);
     expect(projectsFormat.parse([project]).value).toEqual([project]);
     expect(project.artworkWIn / project.artworkHIn).toBeCloseTo(w / h, 6);

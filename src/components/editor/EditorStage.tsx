@@ -27,7 +27,11 @@ export function EditorStage({ layout, canvas }: Props) {
       {frame && (
         <PosterCanvas
           ref={canvas}
-          project={project}
+          pixelW={project.pixelW}
+          pixelH={project.pixelH}
+          lockAxis={project.lockAxis}
+          showGrid={project.showGrid}
+          skipBlank={project.skipBlank}
           layout={layout}
           preview={preview}
           frame={frame}

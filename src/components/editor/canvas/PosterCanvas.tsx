@@ -37,9 +37,11 @@ export interface CanvasControls {
   fitView(): void;
 }
 
-interface Props {
+interface Props extends Pick<
+  Project,
+  'pixelW' | 'pixelH' | 'lockAxis' | 'showGrid' | 'skipBlank'
+> {
   ref: Ref<CanvasControls>;
-  project: Project;
   layout: Layout;
   preview: SkImage | null;
   frame: Frame;
@@ -47,7 +49,7 @@ interface Props {
 
 /** The assembled poster. A frame of a gesture moves the preview and draws no more. */
 export const PosterCanvas = memo(
-  ({ ref, project, layout, preview, frame }: Props) => {
+  ({ ref, layout, preview, frame, ...project }: Props) => {
     const { pixelW, pixelH, lockAxis, showGrid, skipBlank } = project;
     const { artwork, crop, mirrored, marginIn } = layout;
     const font = useFont(labelFont, type.tiny.fontSize);
