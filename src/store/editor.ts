@@ -16,6 +16,9 @@ import {
 } from './revise';
 import { startDraft, trimChange, type TrimDraft } from './trimDraft';
 
+/** The size fields follow a pinch this often; the canvas follows every frame. */
+const LIVE_SIZE_MS = 60;
+
 const placementOf = (project: Project) => ({
   lockAxis: project.lockAxis,
   lockValueIn: project.lockValueIn,
@@ -65,6 +68,16 @@ export function createEditor(
   }));
   const project = () => library.find(id) ?? opened;
 
+  /** The pinch's newest size, while it waits to be shown. */
+  let waitingSize: Size | null = null;
+
+  function showWaitingSize() {
+    if (waitingSize) {
+      store.setState({ liveSize: waitingSize });
+      waitingSize = null;
+    }
+  }
+
   let laidOut = { project: opened, layout: layoutOf(opened, analysis) };
 
   /** The same object until the output changes, so that a status redraws nothing. */
@@ -110,7 +123,12 @@ export function createEditor(
       return project().trimEnabled;
     },
 
-    showLiveSize: (liveSize: Size) => store.setState({ liveSize }),
+    showLiveSize(size: Size) {
+      if (!waitingSize) {
+        setTimeout(showWaitingSize, LIVE_SIZE_MS);
+      }
+      waitingSize = size;
+    },
 
     /** Ends a gesture with the artwork at `area`. */
     place(area: InchRect) {
@@ -118,6 +136,7 @@ export function createEditor(
       const { lockAxis } = before;
       const side = sideOf(area, lockAxis);
       const resized = side !== sideOf(sizeOf(before), lockAxis);
+      waitingSize = null;
       store.setState({ liveSize: null });
       if (
         resized ||

@@ -14,6 +14,8 @@ beforeEach(async () => {
   editor.setSize({ lockAxis: 'width', lockValueIn: 30 });
 });
 
+afterEach(() => jest.useRealTimers());
+
 const size = () => Object.values(sizeOf(editor.project()));
 const trimTo = rect =>
   editor.applyTrim({
@@ -61,6 +63,19 @@ test.each([
 ])('a %s image leaves trim off', async (_, image) => {
   const other = await tablet.open(await image.png().toBuffer());
   expect(other.setTrim(true)).toBe(false);
+});
+
+test('the fields reach a held pinch’s last size, and drop it when the pinch ends', () => {
+  jest.useFakeTimers();
+  editor.showLiveSize({ wIn: 33, hIn: 22 });
+  editor.showLiveSize({ wIn: 36, hIn: 24 });
+  jest.advanceTimersByTime(100);
+  expect(editor.store.getState().liveSize).toEqual({ wIn: 36, hIn: 24 });
+
+  editor.showLiveSize({ wIn: 39, hIn: 26 });
+  editor.place({ xIn: 0, yIn: 0, wIn: 39, hIn: 26 });
+  jest.advanceTimersByTime(100);
+  expect(editor.store.getState().liveSize).toBeNull();
 });
 
 test('the last gesture can be undone', () => {

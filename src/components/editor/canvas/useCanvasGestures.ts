@@ -18,8 +18,6 @@ import { onScreen, panViewport, zoomViewport, type Viewport } from './viewport';
 
 const SNAP_POINTS = 8;
 const MOST_SNAP_IN = 0.5;
-/** The size fields follow a pinch this often; the canvas follows every frame. */
-const REPORT_MS = 60;
 const STILL: Motion = { dxIn: 0, dyIn: 0, scale: 1 };
 
 interface Stage {
@@ -59,7 +57,6 @@ export function useCanvasGestures(stage: Stage) {
   const mode = useSharedValue<'none' | 'drag' | 'pinch' | 'view'>('none');
   const held = useSharedValue<{ start: InchRect; motion: Motion } | null>(null);
   const moved = useSharedValue<InchRect | null>(null);
-  const reportedAt = useSharedValue(0);
 
   // `moved` stays until the layout has caught up, or the artwork would jump back.
   const [placements, setPlacements] = useState(0);
@@ -133,11 +130,7 @@ export function useCanvasGestures(stage: Stage) {
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
       if (mode.get() === 'pinch') {
-        const area = move(0, 0, scaleChange);
-        if (Date.now() - reportedAt.get() >= REPORT_MS) {
-          reportedAt.set(Date.now());
-          scheduleOnRN(showLiveSize, area);
-        }
+        scheduleOnRN(showLiveSize, move(0, 0, scaleChange));
       } else if (mode.get() === 'view') {
         view.set(
           zoomViewport(
