@@ -4,7 +4,6 @@ import { tmpdir } from 'node:os';
 import { basename, join, resolve } from 'node:path';
 import type { Services } from '@/services/types';
 import { createApp } from '@/store/app';
-import { layoutOf } from '@/store/revise';
 import { tileLabel } from '@/tiling/layout';
 import { UserError } from '@/UserError';
 import { version } from '../package.json';
@@ -96,7 +95,7 @@ async function tile(file: string, options: Options, root: string) {
   }
 
   const project = editor.project();
-  const { cols, rows, pages } = layoutOf(project, editor.analysis);
+  const { cols, rows, pages } = editor.layout();
   return {
     pixelW: project.pixelW,
     pixelH: project.pixelH,

@@ -3,7 +3,6 @@ import type { Services } from '@/services/types';
 import { createPace } from '@/tasks/pace';
 import { paperForRegion } from '@/tiling/paper';
 import { decodeAnalysis } from '@/trim';
-import { NO_SPACE, writing } from '@/UserError';
 import { createEditor } from './editor';
 import { createExporter } from './exporter';
 import { analysisFile } from './folders';
@@ -27,9 +26,7 @@ export function createApp(services: Services) {
   const { files } = services;
   const notices = createNotices();
   const library = createLibrary(services, notices);
-  const settings = createSaved(services.keyValue, settingsFormat, () =>
-    notices.show(NO_SPACE),
-  );
+  const settings = createSaved(services.keyValue, settingsFormat, notices);
   const importer = createImporter(services, library, settings);
   const exporter = createExporter(services, library);
   const store = createStore<LaunchState>(() => ({
@@ -77,7 +74,7 @@ export function createApp(services: Services) {
 
   const rescan = (project: Project) =>
     library.changeFolder(project.id, async flag => {
-      await writing(flag());
+      await flag();
       const { analysis, image } = await scanImage(
         services,
         project,

@@ -111,7 +111,7 @@ export function createExporter(services: Services, library: Library) {
             throw new UserError(NO_SPACE);
           }
           await library.requireImage(id);
-          await writing(flag());
+          await flag();
           await writeSheets(built, analysis, pace, onSheet);
           project = await current();
         } while (!printsTheSame(built, project));

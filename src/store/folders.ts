@@ -1,5 +1,6 @@
 import type { FileStore } from '@/services/types';
 import { createQueue, type Queue } from '@/tasks/queue';
+import { writing } from '@/UserError';
 import type { Project } from './project';
 
 const WORK_ROOT = 'tmp';
@@ -46,7 +47,9 @@ export function createFolders(
       const inTurn = queues.get(id) ?? createQueue();
       queues.set(id, inTurn);
       return inTurn(() =>
-        work(() => files.write(workFile(id, 'flag'), new Uint8Array(1)))
+        work(() =>
+          writing(files.write(workFile(id, 'flag'), new Uint8Array(1))),
+        )
           // If this fails the flag stays, and the next launch tries again.
           .finally(() => tidy(id).catch(() => {})),
       );

@@ -43,7 +43,7 @@ export function createImporter(
     const copy = { ...identity, imageUri, imageMime: mime };
 
     await library.changeFolder(id, async flag => {
-      await writing(flag());
+      await flag();
       await writing(file.copyTo(imageUri));
       const { analysis, image } = await scanImage(services, copy, pace);
       await pace(1);

@@ -1,6 +1,6 @@
 import uuid from 'react-native-uuid';
 import type { Services } from '@/services/types';
-import { NO_SPACE, UserError, writing } from '@/UserError';
+import { UserError, writing } from '@/UserError';
 import { analysisFile, createFolders } from './folders';
 import type { Notices } from './notices';
 import { projectsFormat, type Project } from './project';
@@ -29,9 +29,7 @@ export function newIdentity() {
 
 /** The stored projects, newest first, and their files. */
 export function createLibrary({ keyValue, files }: Services, notices: Notices) {
-  const saved = createSaved(keyValue, projectsFormat, () =>
-    notices.show(NO_SPACE),
-  );
+  const saved = createSaved(keyValue, projectsFormat, notices);
   const find = (id: string) => saved.get().find(project => project.id === id);
   const folders = createFolders(files, find);
 
@@ -120,7 +118,7 @@ export function createLibrary({ keyValue, files }: Services, notices: Notices) {
       const moved = (path: string) => path.replace(id, identity.id);
       const { imageUri, previewUri, thumbUri } = source;
       await folders.change(identity.id, async flag => {
-        await writing(flag());
+        await flag();
         await writing(files.copy(imageUri, moved(imageUri)));
         // The Editor makes any of these again if it is missing.
         for (const path of [previewUri, thumbUri, analysisFile(id)]) {

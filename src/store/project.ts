@@ -96,5 +96,4 @@ export const projectsFormat: Format<Project[]> = {
     const byId = new Map(records.filter(isProject).map(p => [p.id, p]));
     return { value: [...byId.values()], damaged: byId.size < records.length };
   },
-  toJson: JSON.stringify,
 };

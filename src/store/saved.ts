@@ -2,7 +2,8 @@ import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import type { KeyValueStore } from '@/services/types';
 import { createQueue } from '@/tasks/queue';
-import { writing } from '@/UserError';
+import { NO_SPACE, writing } from '@/UserError';
+import type { Notices } from './notices';
 
 const FORMAT_VERSION = 1;
 const AUTOSAVE_MS = 500;
@@ -17,7 +18,6 @@ export interface Format<T> {
   initial: T;
   /** Keeps all that is valid in `data`, and says whether anything was not. */
   parse(data: unknown): { value: T; damaged: boolean };
-  toJson(value: T): string;
 }
 
 const envelope = v.pipe(
@@ -30,7 +30,7 @@ const envelope = v.pipe(
 export function createSaved<T>(
   keyValue: KeyValueStore,
   format: Format<T>,
-  onSaveFailed: () => void,
+  notices: Notices,
 ) {
   const store = createStore(() => ({ value: format.initial, failing: false }));
   const get = () => store.getState().value;
@@ -50,7 +50,7 @@ export function createSaved<T>(
     }
     await keyValue.set(
       format.key,
-      `{"version":${FORMAT_VERSION},"data":${format.toJson(value)}}`,
+      JSON.stringify({ version: FORMAT_VERSION, data: value }),
     );
   }
 
@@ -76,7 +76,7 @@ export function createSaved<T>(
         saveAfter(RETRY_MS);
         if (!store.getState().failing) {
           store.setState({ failing: true });
-          onSaveFailed();
+          notices.show(NO_SPACE);
         }
         return false;
       }

@@ -26,5 +26,4 @@ export const settingsFormat: Format<Settings> = {
     v.is(fields, data)
       ? { value: data, damaged: false }
       : { value: initial, damaged: true },
-  toJson: JSON.stringify,
 };
