@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import sharp from 'sharp';
 import { createMaker } from '../dev/driver/maker';
-import { renderPdf, tapeTogether } from '../test/pdf';
+import { inkBox, renderPdf, tapeTogether } from '../test/pdf';
 
 export { expect };
 
@@ -52,23 +52,16 @@ export const isGreen = (r, g, b) => g > 100 && r < 60 && b < 60;
 export const isDark = (r, g, b) => r + g + b < 384;
 
 /** The box around a picture's pixels of one colour, in units of `unit` pixels. */
-export function boundsOf({ rgba, width, height }, matches, unit = 1) {
-  let [left, top, right, bottom] = [width, height, 0, 0];
-  for (let at = 0; at < rgba.length; at += 4) {
-    if (matches(rgba[at], rgba[at + 1], rgba[at + 2])) {
-      const [x, y] = [(at / 4) % width, Math.floor(at / 4 / width)];
-      [left, right] = [Math.min(left, x), Math.max(right, x + 1)];
-      [top, bottom] = [Math.min(top, y), y + 1];
+export function boundsOf(picture, matches, unit = 1) {
+  const box = inkBox(picture, undefined, matches);
+  return (
+    box && {
+      x: box.x / unit,
+      y: box.y / unit,
+      w: box.w / unit,
+      h: box.h / unit,
     }
-  }
-  return right
-    ? {
-        x: left / unit,
-        y: top / unit,
-        w: (right - left) / unit,
-        h: (bottom - top) / unit,
-      }
-    : null;
+  );
 }
 
 /** Where a colour is in a view, in the page's points, once it has stopped moving. */

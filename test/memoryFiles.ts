@@ -1,4 +1,5 @@
 import { toBytes } from '../dev/node/files';
+import { uriOf } from './images';
 
 /**
  * A file store over `entries`, keyed by path. Every call passes through `gate`,
@@ -52,7 +53,7 @@ export function createMemoryFiles(entries, gate) {
     exists: async path => entries.has(path),
     async uri(path) {
       await gate('uri', path);
-      return `data:;base64,${Buffer.from(contents(path)).toString('base64')}`;
+      return uriOf(contents(path));
     },
   };
 }

@@ -76,21 +76,23 @@ export function tapeTogether(
   return { width, height, rgba };
 }
 
-const isDark = (rgba: Uint8Array, pixel: number) =>
-  rgba[pixel * 4] < 128 ||
-  rgba[pixel * 4 + 1] < 128 ||
-  rgba[pixel * 4 + 2] < 128;
+const isDark = (r: number, g: number, b: number) =>
+  r < 128 || g < 128 || b < 128;
 
-/** The smallest box, in pixels, around everything dark inside `area`. */
+const holds = (matches: typeof isDark, rgba: Uint8Array, pixel: number) =>
+  matches(rgba[pixel * 4], rgba[pixel * 4 + 1], rgba[pixel * 4 + 2]);
+
+/** The smallest box, in pixels, around what `matches` inside `area`. */
 export function inkBox(
   { width, height, rgba }: Raster,
   area = { x: 0, y: 0, w: width, h: height },
+  matches = isDark,
 ) {
   const { min, max } = Math;
   let [left, top, right, bottom] = [width, height, -1, -1];
   for (let y = area.y; y < area.y + area.h; y++) {
     for (let x = area.x; x < area.x + area.w; x++) {
-      if (isDark(rgba, y * width + x)) {
+      if (holds(matches, rgba, y * width + x)) {
         left = min(left, x);
         right = max(right, x);
         top = min(top, y);
@@ -107,7 +109,7 @@ export function inkBox(
 export function measureBar({ width, height, rgba, dpi }: RenderedPage) {
   for (let y = height - 1; y >= 0; y--) {
     for (let x = 0, run = 0; x < width; x++) {
-      if (isDark(rgba, y * width + x)) {
+      if (holds(isDark, rgba, y * width + x)) {
         run++;
       } else if (run > dpi / 2) {
         return run / dpi;

@@ -1,9 +1,8 @@
 import fc from 'fast-check';
 import { analyseImage, DEFAULT_SENSITIVITY, findTrim } from '@/trim';
+import { unhurried } from '../images';
 
 // A picture is `{ width, height, lossy, rgba }`.
-
-export const unpaced = async () => {};
 
 /** Hands out rows in one reused buffer, at an offset, as a decoder may. */
 export function sourceOf({ width, height, lossy, rgba }) {
@@ -19,7 +18,7 @@ export function sourceOf({ width, height, lossy, rgba }) {
   };
 }
 
-export const analyse = picture => analyseImage(sourceOf(picture), unpaced);
+export const analyse = picture => analyseImage(sourceOf(picture), unhurried);
 
 export const trim = (analysis, settings = {}) =>
   findTrim(analysis, {

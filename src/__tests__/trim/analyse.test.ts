@@ -1,7 +1,8 @@
 import { Cancelled } from '@/tasks/pace';
 import { analyseImage } from '@/trim';
-import { sourceOf, unpaced } from '../../../test/trim/pictures';
+import { sourceOf } from '../../../test/trim/pictures';
 import { capture, HEIGHT, ON_PAPER } from '../../../test/trim/scenes';
+import { unhurried } from '../../../test/images';
 
 let source;
 beforeAll(async () => {
@@ -10,7 +11,7 @@ beforeAll(async () => {
 
 test('reads each row once, in strips', async () => {
   const readRows = jest.fn(source.readRows);
-  await analyseImage({ ...source, readRows }, unpaced);
+  await analyseImage({ ...source, readRows }, unhurried);
   const rows = readRows.mock.calls.flatMap(([top, count]) =>
     Array.from({ length: count }, (_, row) => top + row),
   );
